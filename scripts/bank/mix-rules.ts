@@ -1,0 +1,59 @@
+import type { Era } from '@/domain/era';
+import type { Format, Question } from '@/domain/question';
+import { withoutReadings } from '@/domain/readings';
+
+export const BANK_SIZE = 4597;
+const SMALLEST_ERA = 20;
+const FORMATS_OF_EVERY_ERA: Format[] = ['choice4', 'typed', 'truefalse', 'order'];
+
+const SHARES: [field: 'format' | 'topic' | 'level', value: string | number, min: number, max: number][] = [
+  ['format', 'choice4', 42, 50],
+  ['format', 'typed', 20, 26],
+  ['format', 'truefalse', 14, 20],
+  ['format', 'order', 8, 12],
+  ['format', 'year', 3, 5],
+  ['topic', 'flow', 30, 100],
+  ['topic', 'person', 12, 100],
+  ['topic', 'date', 7, 100],
+  ['level', 1, 30, 40],
+  ['level', 2, 40, 50],
+  ['level', 3, 15, 25],
+];
+
+function outside(what: string, questions: Question[], weigh: (question: Question) => number, min: number, max: number): string[] {
+  const share = (100 * questions.reduce((sum, question) => sum + weigh(question), 0)) / questions.length;
+  return share >= min && share <= max ? [] : [`${what} is ${share.toFixed(1)}%, not ${min} to ${max}%`];
+}
+
+/** The chance of being right by always picking the longest or shortest option, with ties picked at random. */
+function chanceByLength({ choices, answer }: Question, pick: (...lengths: number[]) => number): number {
+  const lengths = choices.map((choice) => [...withoutReadings(choice)].length);
+  const picked = pick(...lengths);
+  return lengths[Number(answer)] === picked ? 1 / lengths.filter((length) => length === picked).length : 0;
+}
+
+function eraFaults(era: Era, questions: Question[]): string[] {
+  const own = questions.filter(({ eraId }) => eraId === era.id);
+  return [
+    ...(own.length < SMALLEST_ERA ? [`${era.id} has ${own.length} questions, fewer than ${SMALLEST_ERA}`] : []),
+    ...FORMATS_OF_EVERY_ERA.filter((format) => !own.some((question) => question.format === format)).map(
+      (format) => `${era.id} has no ${format} question`,
+    ),
+    ...era.units.filter((unit) => !own.some(({ id }) => id.startsWith(unit.id))).map((unit) => `${unit.id} has no questions`),
+  ];
+}
+
+export function mixFaults(questions: Question[], eras: Era[]): string[] {
+  const choice4 = questions.filter(({ format }) => format === 'choice4');
+  const truefalse = questions.filter(({ format }) => format === 'truefalse');
+  return [
+    ...(questions.length === BANK_SIZE ? [] : [`the bank has ${questions.length} questions, not ${BANK_SIZE}`]),
+    ...eras.flatMap((era) => eraFaults(era, questions)),
+    ...SHARES.flatMap(([field, value, min, max]) =>
+      outside(`the share of ${field} ${value}`, questions, (question) => Number(question[field] === value), min, max),
+    ),
+    ...outside('the score of the longest option', choice4, (question) => chanceByLength(question, Math.max), 0, 28),
+    ...outside('the score of the shortest option', choice4, (question) => chanceByLength(question, Math.min), 0, 28),
+    ...outside('the share of true statements', truefalse, ({ answer }) => Number(answer === 'o'), 47, 53),
+  ];
+}
