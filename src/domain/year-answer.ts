@@ -11,12 +11,16 @@ export function saysBce(text: string): boolean {
   return BCE_PREFIX.test(clean(text));
 }
 
+export function withoutBce(text: string): string {
+  return clean(text).replace(BCE_PREFIX, '');
+}
+
 /** Reads a year as people type it. BCE years are negative. */
-export function readYear(text: string, isBce = false): YearEntry {
+export function readYear(text: string): YearEntry {
   const cleaned = clean(text);
   if (cleaned === '') return { problem: 'empty' };
-  const digits = YEAR.exec(cleaned.replace(BCE_PREFIX, ''))?.[1];
+  const digits = YEAR.exec(withoutBce(cleaned))?.[1];
   if (digits === undefined) return { problem: 'notAYear' };
   if (Number(digits) === 0) return { problem: 'yearZero' };
-  return { year: isBce || saysBce(cleaned) ? -Number(digits) : Number(digits) };
+  return { year: saysBce(cleaned) ? -Number(digits) : Number(digits) };
 }
