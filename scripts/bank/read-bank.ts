@@ -14,6 +14,7 @@ export interface BankOnDisk {
   eras: Era[];
   /** The questions that pass the schema, in the order of eras.json. */
   questions: Question[];
+  files: string[];
   fileOf: Map<Question, string>;
   readingExceptions: Record<string, string[]>;
   /** What kept a file or a question from being read. */
@@ -25,6 +26,7 @@ const readJson = (file: string): unknown => JSON.parse(readFileSync(file, 'utf8'
 function readUnit(bank: BankOnDisk, file: string, eraId: string, unitId: string): void {
   const fail = (id: string, cause: string): void => void bank.failures.push({ file, id, cause });
   let entries: unknown;
+  bank.files.push(file);
   try {
     entries = readJson(file);
   } catch (error) {
@@ -49,6 +51,7 @@ export function readBank(folder = 'content'): BankOnDisk {
   const bank: BankOnDisk = {
     eras: erasSchema.parse(readJson(path.join(folder, 'eras.json'))),
     questions: [],
+    files: [],
     fileOf: new Map(),
     readingExceptions: readJson(path.join(folder, 'reading-exceptions.json')) as Record<string, string[]>,
     failures: [],

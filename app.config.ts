@@ -1,0 +1,42 @@
+import { withGradleProperties } from 'expo/config-plugins';
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'app.historyexamquiz';
+const STORAGE_SIZE = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' } as const;
+
+const config: ExpoConfig = {
+  name: 'History Exam Quiz',
+  slug: 'japanese-history-exam-quiz',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  backgroundColor: '#F7F7FA',
+  locales: {
+    ja: { ios: { CFBundleDisplayName: '歴史クイズ' }, android: { app_name: '歴史クイズ' } },
+    en: { ios: { CFBundleDisplayName: 'History Quiz' }, android: { app_name: 'History Quiz' } },
+  },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, infoPlist: { CFBundleAllowMixedLocalizations: true } },
+  android: {
+    package: APP_ID,
+    // Android's own backup would copy the records to a cloud account.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/mascot.png', backgroundColor: '#58CC02' },
+    // The debug build's own manifest asks for what it needs to reach the development server.
+    blockedPermissions: ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
+  web: { output: 'single' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mascot.png', imageWidth: 240, backgroundColor: '#F7F7FA' }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+  ],
+};
+
+// Android's default of 6 MB holds about 60,000 answers.
+export default withGradleProperties(config, (gradle) => {
+  gradle.modResults = [...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== STORAGE_SIZE.key), STORAGE_SIZE];
+  return gradle;
+});

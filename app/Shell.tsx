@@ -1,0 +1,45 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { DialogProvider } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
+import { TextScaleContext } from '@/components/Text';
+import { bank, useIsBankDamaged } from '@/lib/bank/bank';
+import { useRecordsValue } from '@/lib/records/use-records';
+import { strings } from '@/lib/strings';
+
+import { CrashBoundary } from './CrashBoundary';
+import { Navigator } from './Navigator';
+import { laterScreens } from './later';
+
+function Notices(): ReactElement {
+  const isBankDamaged = useIsBankDamaged();
+  const isSaveFailing = useRecordsValue((state) => state.isSaveFailing);
+  const hasNewerData = useRecordsValue((state) => state.hasNewerData);
+  return (
+    <>
+      {isBankDamaged && <Notice tone="red" text={strings.trouble.damagedBank} />}
+      {isSaveFailing && <Notice text={strings.trouble.notSaving} />}
+      {hasNewerData && <Notice text={strings.trouble.newerData} />}
+    </>
+  );
+}
+
+/** The app, once its records are open. */
+export function Shell(): ReactElement {
+  const textScale = useRecordsValue(({ settings }) => settings.textScale);
+  useEffect(() => {
+    // After Home's first frame. Whatever fails to load here is tried again by the screen that needs it.
+    const frame = requestAnimationFrame(() => setTimeout(() => Promise.allSettled([bank.load(), laterScreens.load()])));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return (
+    <TextScaleContext value={textScale}>
+      <Notices />
+      <CrashBoundary>
+        <DialogProvider>
+          <Navigator />
+        </DialogProvider>
+      </CrashBoundary>
+    </TextScaleContext>
+  );
+}

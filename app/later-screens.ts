@@ -1,0 +1,9 @@
+// Everything but Home, in one piece of script that loads after Home is shown.
+export { EraDetailScreen } from './screens/EraDetailScreen';
+export { ErasScreen } from './screens/ErasScreen';
+export { MockIntroScreen } from './screens/MockIntroScreen';
+export { MockTestScreen } from './screens/MockTestScreen';
+export { QuizScreen } from './screens/QuizScreen';
+export { ResultScreen } from './screens/ResultScreen';
+export { ReviewScreen } from './screens/ReviewScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,0 +1,40 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { SessionHeader } from '@/components/SessionHeader';
+import { usePreloadedDrag } from '@/components/answers/OrderInput';
+import { useQuitGuard } from '@/components/use-quit-guard';
+import { nextQuestionIdOf } from '@/domain/session';
+import { PracticeQuestion } from '@/features/quiz/PracticeQuestion';
+import { questionOf } from '@/lib/bank/bank';
+import { useRecords, useRecordsStore } from '@/lib/records/use-records';
+import type { StackRoutes } from '@/lib/routes';
+
+export function QuizScreen({ navigation }: NativeStackScreenProps<StackRoutes, 'Quiz'>): ReactElement | null {
+  const store = useRecordsStore();
+  const { run } = useRecords();
+  const [questionId, setQuestionId] = useState(() => run && nextQuestionIdOf(run));
+  useQuitGuard();
+  usePreloadedDrag();
+  if (!run || !questionId) return null;
+  const question = questionOf(questionId);
+  const next = (): void => {
+    const nextId = nextQuestionIdOf(run);
+    if (nextId) setQuestionId(nextId);
+    else navigation.replace('Result', { run });
+  };
+  return (
+    <Screen>
+      <SessionHeader run={run} position={run.session.questionIds.indexOf(questionId) + 1} format={question.format} />
+      <PracticeQuestion
+        key={questionId}
+        question={question}
+        sessionId={run.session.id}
+        answer={run.answers[questionId]}
+        onAnswer={(given) => store.answer(question, given)}
+        onNext={next}
+      />
+    </Screen>
+  );
+}

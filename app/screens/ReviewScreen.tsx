@@ -1,0 +1,43 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Message } from '@/components/Message';
+import { Body, Footer, Header, Screen } from '@/components/Screen';
+import { useLauncher } from '@/components/use-launcher';
+import { WeakList, weakItemsOf } from '@/features/review/WeakList';
+import { ERAS, eraOf } from '@/lib/bank/catalog';
+import { useRecords } from '@/lib/records/use-records';
+import type { TabRoutes } from '@/lib/routes';
+import { strings } from '@/lib/strings';
+
+export function ReviewScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Review'>): ReactElement {
+  const { tally } = useRecords();
+  const { start } = useLauncher();
+  // A covered FlashList mounts every row.
+  const isFocused = useIsFocused();
+  const era = eraOf(route.params?.eraId);
+  const items = useMemo(() => weakItemsOf(era ? [era] : ERAS, tally.stats), [era, tally]);
+  const review = (eraId: string | null): Promise<void> => start({ mode: 'review', eraId });
+  return (
+    <Screen>
+      <Header title={strings.modes.review}>
+        {era && <Button isSmall tone="neutral" label={strings.review.allEras} onPress={() => navigation.setParams({ eraId: undefined })} />}
+      </Header>
+      {items.length === 0 ? (
+        <Body>
+          <Message isCheering text={strings.review.empty} />
+        </Body>
+      ) : (
+        <>
+          <View style={{ flex: 1 }}>{isFocused && <WeakList items={items} stats={tally.stats} onReviewEra={review} />}</View>
+          <Footer>
+            <Button label={strings.review.start} onPress={() => review(era?.id ?? null)} />
+          </Footer>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { readFileSync } from 'node:fs';
+
+import subsetFont from 'subset-font';
+
+import type { BankOnDisk } from '../bank/read-bank';
+
+const FAMILY = 'node_modules/@expo-google-fonts/m-plus-rounded-1c';
+export const FONT_SOURCES = {
+  'rounded-medium.ttf': `${FAMILY}/500Medium/MPLUSRounded1c_500Medium.ttf`,
+  'rounded-extra-bold.ttf': `${FAMILY}/800ExtraBold/MPLUSRounded1c_800ExtraBold.ttf`,
+};
+
+const range = (first: number, last: number): string =>
+  String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
+
+const distinct = (text: string): string => [...new Set(text)].sort().join('');
+
+/** The characters that each weight is cut down to. Bank text is never bold, which keeps that weight small. */
+export function charactersByFont({ eras, questions }: BankOnDisk): Record<keyof typeof FONT_SOURCES, string> {
+  const tables = ['ja', 'en', 'index'].map((name) => readFileSync(`src/lib/strings/${name}.ts`, 'utf8')).join('');
+  const interfaceText = `${range(0x20, 0x7e)}→○×` + tables + JSON.stringify(eras);
+  return {
+    'rounded-medium.ttf': distinct(interfaceText + range(0x3041, 0x30ff) + JSON.stringify(questions)),
+    'rounded-extra-bold.ttf': distinct(interfaceText),
+  };
+}
+
+export async function fontFiles(bank: BankOnDisk): Promise<Record<string, Buffer>> {
+  const files: Record<string, Buffer> = {};
+  for (const [name, characters] of Object.entries(charactersByFont(bank))) {
+    const source = readFileSync(FONT_SOURCES[name as keyof typeof FONT_SOURCES]);
+    files[name] = await subsetFont(source, characters, { targetFormat: 'sfnt' });
+  }
+  return files;
+}

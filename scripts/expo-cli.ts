@@ -1,0 +1,16 @@
+import { execFileSync } from 'node:child_process';
+
+/** Runs Expo's command line with no network use, and with unused exports left out of bundles. */
+export function runExpo(args: string[], cwd = '.'): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+      EXPO_UNSTABLE_TREE_SHAKING: '1',
+    },
+  });
+}

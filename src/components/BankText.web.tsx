@@ -1,0 +1,36 @@
+import { type CSSProperties, type ReactElement, memo } from 'react';
+
+import { splitReadings, withoutReadings } from '@/domain/readings';
+
+import { Text } from './Text';
+import { type BankTextProps, READING_SCALE } from './bank-text-props';
+
+const READING: CSSProperties = { fontSize: `${READING_SCALE}em`, userSelect: 'none' };
+
+/** Screen readers stop at each ruby element, so they get the sentence once more, whole, and skip the visible one. */
+export const BankText = memo(function BankText({ marked, size, color }: BankTextProps): ReactElement {
+  const plain = withoutReadings(marked);
+  return (
+    <Text size={size} color={color} lineSpacing={plain === marked ? 1.6 : 1.95}>
+      {plain === marked ? (
+        <span lang="ja">{plain}</span>
+      ) : (
+        <span lang="ja">
+          <span className="spoken-only">{plain}</span>
+          <span aria-hidden>
+            {splitReadings(marked).map(({ text, reading }, index) =>
+              reading ? (
+                <ruby key={index}>
+                  {text}
+                  <rt style={READING}>{reading}</rt>
+                </ruby>
+              ) : (
+                text
+              ),
+            )}
+          </span>
+        </span>
+      )}
+    </Text>
+  );
+});

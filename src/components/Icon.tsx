@@ -1,0 +1,22 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { colors } from '@/theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decoration only. Its box has its size before the icon font has loaded. */
+export function Icon({ name, size = 22, color = colors.text }: IconProps): ReactElement {
+  return (
+    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      <Ionicons name={name} size={size} color={color} />
+    </View>
+  );
+}

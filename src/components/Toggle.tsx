@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { spaceKeyProps } from '@/lib/keyboard';
+import { colors, radius, row, tones } from '@/theme';
+
+import { PressableCard } from './Card';
+import { Text } from './Text';
+
+interface ToggleProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A switch whose whole row is the target. */
+export function Toggle({ label, isOn, onChange, style }: ToggleProps): ReactElement {
+  const flip = (): void => onChange(!isOn);
+  return (
+    <PressableCard role="switch" aria-checked={isOn} onPress={flip} {...spaceKeyProps(flip)} style={[styles.toggle, style]}>
+      <Text bold>{label}</Text>
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <View style={styles.knob} />
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  toggle: { ...row, justifyContent: 'space-between' },
+  track: { width: 46, padding: 3, borderRadius: radius.round, backgroundColor: colors.fieldBorder },
+  trackOn: { alignItems: 'flex-end', backgroundColor: tones.green.edge },
+  knob: { width: 20, height: 20, borderRadius: radius.round, backgroundColor: colors.card },
+});

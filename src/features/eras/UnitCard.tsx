@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FigureRow } from '@/components/FigureRow';
+import { Caption, Text } from '@/components/Text';
+import type { Unit } from '@/domain/era';
+import { type EraSetChoice, eraSetSizeOf } from '@/domain/era-set';
+import type { Figures } from '@/domain/figures';
+import { strings } from '@/lib/strings';
+
+interface UnitCardProps {
+  unit: Unit;
+  figures: Figures;
+  choice: EraSetChoice;
+  onStart: () => void;
+}
+
+export function UnitCard({ unit, figures, choice, onStart }: UnitCardProps): ReactElement {
+  const size = eraSetSizeOf(figures, choice);
+  const label = strings.eras.studyUnit(size);
+  return (
+    <Card testID={`unit-${unit.id}`}>
+      <Text bold>{strings.nameOf(unit)}</Text>
+      <FigureRow figures={figures} />
+      {size === 0 ? (
+        <Caption>{strings.eras.noneRemaining}</Caption>
+      ) : (
+        <Button isSmall tone="neutral" label={label} aria-label={`${label}: ${strings.nameOf(unit)}`} onPress={onStart} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/FigureRow';
+import { Heading, Text } from '@/components/Text';
+import { MOCK_MINUTES } from '@/domain/mock-test';
+import { FORMATS, type QuestionSummary } from '@/domain/question';
+import { strings } from '@/lib/strings';
+import { row, wrappingRow } from '@/theme';
+
+export function MockOutline({ paper }: { paper: QuestionSummary[] }): ReactElement {
+  return (
+    <>
+      <Card tone="purple">
+        <View style={wrappingRow}>
+          <Figure label={strings.figures.total} value={strings.questionCount(paper.length)} />
+          <Figure label={strings.mock.limit} value={strings.mock.minutes(MOCK_MINUTES)} />
+        </View>
+        <Text size="small">{strings.mock.rules}</Text>
+      </Card>
+      <Card>
+        <Heading>{strings.mock.mix}</Heading>
+        {FORMATS.map((format) => (
+          <View accessible key={format} style={styles.line}>
+            <Text size="small">{strings.formats[format]}</Text>
+            <Text bold size="small" testID={`mix-${format}`}>
+              {strings.questionCount(paper.filter((question) => question.format === format).length)}
+            </Text>
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...row, justifyContent: 'space-between' },
+});

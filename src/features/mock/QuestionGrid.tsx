@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PressableCard } from '@/components/Card';
+import { Heading, Text } from '@/components/Text';
+import { strings } from '@/lib/strings';
+import { colors, radius, space, tones, wrappingRow } from '@/theme';
+
+interface QuestionGridProps {
+  /** For each question, whether it has an answer. */
+  answered: boolean[];
+  onSelect: (index: number) => void;
+}
+
+export function QuestionGrid({ answered, onSelect }: QuestionGridProps): ReactElement {
+  return (
+    <>
+      <Heading>{strings.mock.blanks(answered.filter((isAnswered) => !isAnswered).length)}</Heading>
+      <View style={wrappingRow}>
+        {answered.map((isAnswered, index) => (
+          <PressableCard
+            key={index}
+            aria-label={strings.mock.cell(index + 1, isAnswered)}
+            tone={isAnswered ? 'blue' : 'neutral'}
+            onPress={() => onSelect(index)}
+            style={[styles.cell, isAnswered ? styles.answered : styles.blank]}
+          >
+            <Text bold>{index + 1}</Text>
+          </PressableCard>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { minWidth: '17%', flexGrow: 1, maxWidth: '22%', alignItems: 'center', justifyContent: 'center', padding: space.xs, borderRadius: radius.md },
+  answered: { backgroundColor: tones.blue.fill },
+  blank: { borderStyle: 'dashed', borderColor: colors.edge },
+});

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PressableCard } from '@/components/Card';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { useLauncher } from '@/components/use-launcher';
+import type { Mode } from '@/domain/attempt';
+import type { StackNavigation } from '@/lib/routes';
+import { formatCount, strings } from '@/lib/strings';
+import { row, space } from '@/theme';
+
+import { ModeIcon } from './ModeIcon';
+
+function ModeButton({ mode, onPress, children }: { mode: Mode; onPress: () => void; children?: ReactNode }): ReactElement {
+  return (
+    <PressableCard onPress={onPress} style={[styles.button, mode === 'today' && styles.wide]}>
+      <ModeIcon mode={mode} />
+      <Text bold size="small" style={styles.label}>
+        {mode === 'era' ? strings.tabs.Eras : strings.modes[mode]}
+      </Text>
+      {children}
+    </PressableCard>
+  );
+}
+
+export function ModeButtons({ isDailyDone, weak }: { isDailyDone: boolean; weak: number }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { start } = useLauncher();
+  return (
+    <View style={styles.grid}>
+      <ModeButton mode="today" onPress={() => start({ mode: 'today' })}>
+        {isDailyDone && <Pill tone="green" icon="checkmark" label={strings.home.done} testID="daily-done" />}
+      </ModeButton>
+      <ModeButton mode="random" onPress={() => start({ mode: 'random' })} />
+      <ModeButton mode="mock" onPress={() => navigation.navigate('MockIntro')} />
+      <ModeButton mode="review" onPress={() => navigation.navigate('Tabs', { screen: 'Review', params: {} })}>
+        {weak > 0 && <Pill isSolid tone="red" label={formatCount(weak)} testID="review-badge" />}
+      </ModeButton>
+      <ModeButton mode="era" onPress={() => navigation.navigate('Tabs', { screen: 'Eras' })} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { ...row, flexGrow: 1, minWidth: '47%', maxWidth: '100%', padding: space.sm },
+  wide: { width: '100%' },
+  label: { flexGrow: 1 },
+});

@@ -1,0 +1,41 @@
+import { dailyRemainderOf } from '@/domain/daily-set';
+import { SET_SIZE } from '@/domain/draws';
+import { type Figures, figuresOf } from '@/domain/figures';
+import type { LocalDate } from '@/domain/local-date';
+import { type NextStep, nextStepOf } from '@/domain/next-step';
+import type { SessionRun } from '@/domain/session';
+import { streakOf, studyDateOf } from '@/domain/streak';
+import type { Tally } from '@/domain/tally';
+import { ALL_QUESTIONS, ERAS } from '@/lib/bank/catalog';
+import { useToday } from '@/lib/clock';
+import { useRecords } from '@/lib/records/use-records';
+
+interface Home {
+  today: LocalDate;
+  tally: Tally;
+  run: SessionRun | null;
+  figures: Figures;
+  streak: number;
+  answersToday: number;
+  isDailyDone: boolean;
+  step: NextStep;
+}
+
+export function useHome(): Home {
+  const { tally, run, dailySets } = useRecords();
+  const today = useToday();
+  const figures = figuresOf(ALL_QUESTIONS, tally.stats);
+  const dailySet = dailySets.find(({ localDate }) => localDate === today);
+  const dailyLeft = dailySet ? dailyRemainderOf(dailySet, tally).length : SET_SIZE;
+  const eras = ERAS.map(({ id, questions }) => ({ id, figures: figuresOf(questions, tally.stats) }));
+  return {
+    today,
+    tally,
+    run,
+    figures,
+    streak: streakOf(tally, today),
+    answersToday: tally.studyDays.get(studyDateOf(tally, today)) ?? 0,
+    isDailyDone: dailyLeft === 0,
+    step: nextStepOf(dailyLeft, figures.weak, eras),
+  };
+}

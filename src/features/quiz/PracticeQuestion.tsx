@@ -1,0 +1,77 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { AccessibilityInfo, type ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Body, Footer } from '@/components/Screen';
+import { TapShield } from '@/components/TapShield';
+import { QuestionView, isOnePress } from '@/components/answers/QuestionView';
+import { displayOrderOf } from '@/domain/display-order';
+import { type EntryProblem, readEntry } from '@/domain/entry';
+import { DONT_KNOW } from '@/domain/grading';
+import type { Question } from '@/domain/question';
+import type { SessionAnswer } from '@/domain/session';
+import { strings } from '@/lib/strings';
+import { space, wrappingRow } from '@/theme';
+
+import { Feedback } from './Feedback';
+import { VerdictBar } from './VerdictBar';
+
+interface PracticeQuestionProps {
+  question: Question;
+  sessionId: string;
+  answer?: SessionAnswer;
+  onAnswer: (given: string) => void;
+  onNext: () => void;
+}
+
+/** One question, from its prompt to its feedback. Key it by the question. */
+export function PracticeQuestion({ question, sessionId, answer, onAnswer, onNext }: PracticeQuestionProps): ReactElement {
+  const isOrder = question.format === 'order';
+  const [entry, setEntry] = useState(() => (isOrder ? displayOrderOf(question, sessionId).join(',') : ''));
+  const [problem, setProblem] = useState<EntryProblem>();
+  const body = useRef<ScrollView>(null);
+
+  const change = (next: string): void => {
+    if (isOnePress(question.format)) return onAnswer(next);
+    setEntry(next);
+    setProblem(undefined);
+  };
+  const submit = (): void => {
+    const reading = readEntry(question, entry);
+    setProblem(reading.problem);
+    if (reading.given !== undefined) onAnswer(reading.given);
+    // The message stands under the field, which a long prompt may have pushed out of sight.
+    else requestAnimationFrame(() => body.current?.scrollToEnd({ animated: false }));
+  };
+  const reveal = async (top: number): Promise<void> => {
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    body.current?.scrollTo({ y: top - space.sm, animated: !isMotionReduced });
+  };
+
+  return (
+    <>
+      <Body ref={body}>
+        <QuestionView
+          question={question}
+          sessionId={sessionId}
+          entry={answer?.givenAnswer ?? entry}
+          problem={problem}
+          isGraded={Boolean(answer)}
+          onChange={change}
+          onSubmit={submit}
+        />
+        {answer && <Feedback question={question} answer={answer} onPlaced={reveal} />}
+      </Body>
+      {answer && <VerdictBar answer={answer} onNext={onNext} />}
+      {!answer && !isOnePress(question.format) && (
+        <Footer>
+          <View style={wrappingRow}>
+            {!isOrder && <Button grows tone="neutral" label={strings.quiz.dontKnow} onPress={() => onAnswer(DONT_KNOW)} />}
+            <Button grows label={isOrder ? strings.quiz.confirmOrder : strings.quiz.submit} onPress={submit} />
+          </View>
+        </Footer>
+      )}
+      <TapShield key={answer ? 'graded' : 'asked'} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Figure } from '@/components/FigureRow';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Heading } from '@/components/Text';
+import { figuresBefore, figuresOf } from '@/domain/figures';
+import type { Stats } from '@/domain/question-stat';
+import type { SessionRun } from '@/domain/session';
+import { eraOf, questionsIn } from '@/lib/bank/catalog';
+import { formatCount, formatFraction, formatPercent, strings } from '@/lib/strings';
+import { wrappingRow } from '@/theme';
+
+/** What an era set did to its era's figures, or a review to the weak list. */
+export function SetOutcome({ run: { session, answers }, stats }: { run: SessionRun; stats: Stats }): ReactElement | null {
+  const era = eraOf(session.eraId);
+  const after = figuresOf(questionsIn(session.eraId), stats);
+  const given = session.questionIds.flatMap((id) => answers[id] ?? []);
+  if (session.mode === 'review') {
+    const countOf = (effect: string): string => formatCount(given.filter(({ weakEffect }) => weakEffect === effect).length);
+    return (
+      <Card>
+        {era && <Heading>{strings.nameOf(era)}</Heading>}
+        <View style={wrappingRow}>
+          <Figure label={strings.result.cleared} value={countOf('cleared')} testID="cleared" />
+          <Figure label={strings.result.halfway} value={countOf('oneOfTwo')} />
+          <Figure label={strings.result.left} value={formatCount(after.weak)} testID="left" />
+        </View>
+      </Card>
+    );
+  }
+  if (!era) return null;
+  const before = figuresBefore(after, given);
+  return (
+    <Card>
+      <Heading>{strings.nameOf(era)}</Heading>
+      <View style={wrappingRow}>
+        <Figure
+          label={strings.figures.studied}
+          value={`${formatCount(before.studied)} → ${formatCount(after.studied)}`}
+          note={`/${formatCount(after.total)}`}
+          testID="studied-change"
+        />
+        <Figure
+          label={strings.figures.accuracy}
+          value={`${formatPercent(before.correct, before.attempts)} → ${formatPercent(after.correct, after.attempts)}`}
+          note={formatFraction(after.correct, after.attempts)}
+          testID="accuracy-change"
+        />
+      </View>
+      <ProgressBar label={strings.figures.progress} part={after.studied} whole={after.total} />
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { getLocales } from 'expo-localization';
+
+import { percentOf } from '@/domain/figures';
+
+import { formatCount } from './count';
+import { type Strings, en } from './en';
+import { ja } from './ja';
+
+export { formatCount };
+
+export const strings: Strings = getLocales()[0]?.languageCode === 'ja' ? ja : en;
+
+export function formatPercent(part: number, whole: number): string {
+  const percent = percentOf(part, whole);
+  return percent === null ? '—' : `${percent}%`;
+}
+
+export function formatFraction(part: number, whole: number): string {
+  return `${formatCount(part)}/${formatCount(whole)}`;
+}
