@@ -37,6 +37,9 @@ const config: ExpoConfig = {
 
 // Android's default of 6 MB holds about 60,000 answers.
 export default withGradleProperties(config, (gradle) => {
-  gradle.modResults = [...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== STORAGE_SIZE.key), STORAGE_SIZE];
+  gradle.modResults = [
+    ...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== STORAGE_SIZE.key),
+    STORAGE_SIZE,
+  ];
   return gradle;
 });

@@ -19,7 +19,12 @@ import { prepareDisplay, revealApp } from './display';
 async function openRecords(onOpenElsewhere: () => void): Promise<RecordsStore> {
   const display = prepareDisplay();
   await claimStorage(onOpenElsewhere);
-  const store = await RecordsStore.open({ storage: deviceStore, questions: ALL_QUESTIONS, now: () => Date.now(), newId: randomUUID });
+  const store = await RecordsStore.open({
+    storage: deviceStore,
+    questions: ALL_QUESTIONS,
+    now: () => Date.now(),
+    newId: randomUUID,
+  });
   await display;
   return store;
 }

@@ -12,7 +12,12 @@ import type { TabRoutes } from '@/lib/routes';
 import { strings } from '@/lib/strings';
 import { colors, column, radius, space, tones } from '@/theme';
 
-const ICONS: Record<keyof TabRoutes, IconName> = { Home: 'home', Eras: 'library', Review: 'refresh-circle', Settings: 'settings' };
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Eras: 'library',
+  Review: 'refresh-circle',
+  Settings: 'settings',
+};
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { weak } = figuresOf(ALL_QUESTIONS, useRecords().tally.stats);
@@ -51,7 +56,22 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderTopWidth: 2, borderTopColor: colors.border },
   tabs: { ...column, flexDirection: 'row', padding: space.xs, paddingHorizontal: space.xs },
-  tab: { flex: 1, minHeight: 50, alignItems: 'center', justifyContent: 'center', paddingTop: 2, borderRadius: radius.lg },
+  tab: {
+    flex: 1,
+    minHeight: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 2,
+    borderRadius: radius.lg,
+  },
   current: { backgroundColor: tones.green.tint },
-  dot: { position: 'absolute', top: space.xs, left: '62%', width: 10, height: 10, borderRadius: radius.round, backgroundColor: tones.red.fill },
+  dot: {
+    position: 'absolute',
+    top: space.xs,
+    left: '62%',
+    width: 10,
+    height: 10,
+    borderRadius: radius.round,
+    backgroundColor: tones.red.fill,
+  },
 });

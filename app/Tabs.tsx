@@ -29,7 +29,11 @@ export function Tabs(): ReactElement {
     ),
   );
   return (
-    <Tab.Navigator detachInactiveScreens tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      detachInactiveScreens
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Eras" component={Eras} />
       <Tab.Screen name="Review" component={Review} />

@@ -28,7 +28,8 @@ export function later(name: ScreenName): ComponentType<object> {
         </Message>
       );
     }
-    if (!Loaded || (needsQuestions && !questions)) return <ActivityIndicator size="large" aria-label={strings.loading} style={styles.waiting} />;
+    if (!Loaded || (needsQuestions && !questions))
+      return <ActivityIndicator size="large" aria-label={strings.loading} style={styles.waiting} />;
     return <Loaded {...props} />;
   };
 }

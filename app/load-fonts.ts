@@ -7,5 +7,8 @@ import { FONT_NAMES } from '@/theme';
 /** If they fail to load, the system's font shows the same text. */
 export function loadFonts(): Promise<void> {
   const display = FontDisplay.SWAP;
-  return loadAsync({ [FONT_NAMES.regular]: { uri: regular, display }, [FONT_NAMES.bold]: { uri: bold, display } }).catch(() => undefined);
+  return loadAsync({
+    [FONT_NAMES.regular]: { uri: regular, display },
+    [FONT_NAMES.bold]: { uri: bold, display },
+  }).catch(() => undefined);
 }

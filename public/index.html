@@ -2,7 +2,10 @@
 <html lang="ja">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="theme-color" content="#F7F7FA" />
     <meta name="color-scheme" content="only light" />
     <title>高校入試 歴史クイズ</title>
@@ -22,6 +25,9 @@
       }
       #root {
         display: flex;
+      }
+      ruby {
+        ruby-align: center;
       }
       :focus-visible {
         outline: 3px solid #0b67a3;

@@ -12,7 +12,9 @@ const REGISTER_WORKER = `<script>addEventListener('load', () => setTimeout(() =>
 async function buildWeb(): Promise<void> {
   runExpo(['export', '--platform', 'web', '--output-dir', SITE]);
   // Expo writes addresses from the site's root.
-  for (const name of readdirSync(SITE, { recursive: true, encoding: 'utf8' }).filter((file) => /\.(html|js)$/.test(file))) {
+  for (const name of readdirSync(SITE, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    /\.(html|js)$/.test(file),
+  )) {
     const file = path.join(SITE, name);
     const relative = readFileSync(file, 'utf8').replace(/"\/(_expo|assets)\//g, '"./$1/');
     writeFileSync(file, name === 'index.html' ? relative.replace('</body>', `${REGISTER_WORKER}</body>`) : relative);

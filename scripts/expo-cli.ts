@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-/** Runs Expo's command line with no network use, and with unused exports left out of bundles. */
+/** Runs Expo's command line with no network use. */
 export function runExpo(args: string[], cwd = '.'): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd,
@@ -9,8 +9,6 @@ export function runExpo(args: string[], cwd = '.'): void {
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-      EXPO_UNSTABLE_TREE_SHAKING: '1',
     },
   });
 }

@@ -16,7 +16,10 @@ import { useRecords, useRecordsStore } from '@/lib/records/use-records';
 import type { StackRoutes } from '@/lib/routes';
 import { strings } from '@/lib/strings';
 
-export function EraDetailScreen({ route, navigation }: NativeStackScreenProps<StackRoutes, 'EraDetail'>): ReactElement | null {
+export function EraDetailScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<StackRoutes, 'EraDetail'>): ReactElement | null {
   const store = useRecordsStore();
   const { tally, settings } = useRecords();
   const { start } = useLauncher();

@@ -19,7 +19,13 @@ export function ErasScreen(): ReactElement {
       <List
         data={ERAS}
         keyExtractor={({ id }) => id}
-        rowOf={(era) => <EraRow era={era} figures={figuresOf(era.questions, stats)} onPress={() => navigation.navigate('EraDetail', { eraId: era.id })} />}
+        rowOf={(era) => (
+          <EraRow
+            era={era}
+            figures={figuresOf(era.questions, stats)}
+            onPress={() => navigation.navigate('EraDetail', { eraId: era.id })}
+          />
+        )}
       />
     </Screen>
   );

@@ -16,7 +16,12 @@ import { strings } from '@/lib/strings';
 export function MockIntroScreen({ navigation }: NativeStackScreenProps<StackRoutes, 'MockIntro'>): ReactElement {
   const { mockScores } = useRecords();
   const { start } = useLauncher();
-  const [paper] = useState(() => drawMockTest(ERAS.map(({ questions }) => questions), Math.random));
+  const [paper] = useState(() =>
+    drawMockTest(
+      ERAS.map(({ questions }) => questions),
+      Math.random,
+    ),
+  );
   return (
     <Screen>
       <Header title={strings.modes.mock} onBack={navigation.goBack} />

@@ -24,7 +24,14 @@ export function ReviewScreen({ route, navigation }: BottomTabScreenProps<TabRout
   return (
     <Screen>
       <Header title={strings.modes.review}>
-        {era && <Button isSmall tone="neutral" label={strings.review.allEras} onPress={() => navigation.setParams({ eraId: undefined })} />}
+        {era && (
+          <Button
+            isSmall
+            tone="neutral"
+            label={strings.review.allEras}
+            onPress={() => navigation.setParams({ eraId: undefined })}
+          />
+        )}
       </Header>
       {items.length === 0 ? (
         <Body>
@@ -32,7 +39,9 @@ export function ReviewScreen({ route, navigation }: BottomTabScreenProps<TabRout
         </Body>
       ) : (
         <>
-          <View style={{ flex: 1 }}>{isFocused && <WeakList items={items} stats={tally.stats} onReviewEra={review} />}</View>
+          <View style={{ flex: 1 }}>
+            {isFocused && <WeakList items={items} stats={tally.stats} onReviewEra={review} />}
+          </View>
           <Footer>
             <Button label={strings.review.start} onPress={() => review(era?.id ?? null)} />
           </Footer>

@@ -18,7 +18,11 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <Header title={strings.tabs.Settings} />
       <Body>
-        <Toggle label={text.autoExplain} isOn={settings.autoExplain} onChange={(autoExplain) => store.changeSettings({ autoExplain })} />
+        <Toggle
+          label={text.autoExplain}
+          isOn={settings.autoExplain}
+          onChange={(autoExplain) => store.changeSettings({ autoExplain })}
+        />
         <Card>
           <RadioRow
             label={text.textSize}
@@ -28,7 +32,11 @@ export function SettingsScreen(): ReactElement {
             onSelect={(textScale) => store.changeSettings({ textScale })}
           />
         </Card>
-        <Toggle label={text.analytics} isOn={settings.analyticsEnabled} onChange={(analyticsEnabled) => store.changeSettings({ analyticsEnabled })} />
+        <Toggle
+          label={text.analytics}
+          isOn={settings.analyticsEnabled}
+          onChange={(analyticsEnabled) => store.changeSettings({ analyticsEnabled })}
+        />
         <Caption>{text.analyticsNote}</Caption>
         <ResetButton />
         <Caption>{text.about}</Caption>

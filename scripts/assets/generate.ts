@@ -4,13 +4,15 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { readBank } from '../bank/read-bank';
 import { bankModules } from './bank-modules';
 import { fontFiles } from './fonts';
+import { slimZod } from './slim-zod';
 
 const FOLDER = 'src/generated';
 
 async function generate(): Promise<void> {
   const bank = readBank();
   mkdirSync(FOLDER, { recursive: true });
-  for (const [name, content] of Object.entries({ ...bankModules(bank), ...(await fontFiles(bank)) })) {
+  const files = { ...bankModules(bank), ...(await fontFiles(bank)), 'slim-zod.js': slimZod() };
+  for (const [name, content] of Object.entries(files)) {
     const file = `${FOLDER}/${name}`;
     // An untouched file keeps its place in Metro's cache.
     if (!existsSync(file) || !readFileSync(file).equals(Buffer.from(content))) writeFileSync(file, content);

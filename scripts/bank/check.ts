@@ -6,7 +6,6 @@ import { type Failure, readBank } from './read-bank';
 
 const unitId = process.argv[2];
 const { eras, questions, fileOf, readingExceptions, failures: unreadable } = readBank();
-const isWhole = eras.every(({ units }) => units.every((unit) => questions.some(({ id }) => id.startsWith(unit.id))));
 
 const failures: Failure[] = [
   ...unreadable,
@@ -14,7 +13,7 @@ const failures: Failure[] = [
     ...questions.flatMap((question) => questionFaults(question).map((cause) => ({ question, cause }))),
     ...overlaps(questions, readingExceptions),
   ].map(({ question, cause }) => ({ file: fileOf.get(question) ?? '', id: question.id, cause })),
-  ...(unitId || !isWhole ? [] : mixFaults(questions, eras).map((cause) => ({ file: 'content/questions', id: '-', cause }))),
+  ...(unitId ? [] : mixFaults(questions, eras).map((cause) => ({ file: 'content/questions', id: '-', cause }))),
 ].filter(({ id, cause }) => !unitId || id.startsWith(unitId) || cause.includes(unitId));
 
 for (const { file, id, cause } of failures) console.error(`${file}: ${id}: ${cause}`);

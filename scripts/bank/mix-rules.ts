@@ -20,7 +20,13 @@ const SHARES: [field: 'format' | 'topic' | 'level', value: string | number, min:
   ['level', 3, 15, 25],
 ];
 
-function outside(what: string, questions: Question[], weigh: (question: Question) => number, min: number, max: number): string[] {
+function outside(
+  what: string,
+  questions: Question[],
+  weigh: (question: Question) => number,
+  min: number,
+  max: number,
+): string[] {
   const share = (100 * questions.reduce((sum, question) => sum + weigh(question), 0)) / questions.length;
   return share >= min && share <= max ? [] : [`${what} is ${share.toFixed(1)}%, not ${min} to ${max}%`];
 }
@@ -39,7 +45,9 @@ function eraFaults(era: Era, questions: Question[]): string[] {
     ...FORMATS_OF_EVERY_ERA.filter((format) => !own.some((question) => question.format === format)).map(
       (format) => `${era.id} has no ${format} question`,
     ),
-    ...era.units.filter((unit) => !own.some(({ id }) => id.startsWith(unit.id))).map((unit) => `${unit.id} has no questions`),
+    ...era.units
+      .filter((unit) => !own.some(({ id }) => id.startsWith(unit.id)))
+      .map((unit) => `${unit.id} has no questions`),
   ];
 }
 

@@ -44,7 +44,9 @@ function lookalikes(questions: Question[], textsOf: (question: Question) => stri
       holders.set(pair, earlier);
     }
     sizes.push(pairs.size);
-    const twin = shared.findIndex((count, other) => 2 * count >= MOST_SHARED_PAIRS * (pairs.size + (sizes[other] ?? 0)));
+    const twin = shared.findIndex(
+      (count, other) => 2 * count >= MOST_SHARED_PAIRS * (pairs.size + (sizes[other] ?? 0)),
+    );
     return twin < 0 ? [] : { question, cause: `${what} is too like that of ${questions[twin]?.id}` };
   });
 }
@@ -68,13 +70,20 @@ function clashingReadings(questions: Question[], exceptions: Record<string, stri
   const uses = questions.flatMap((question) =>
     shownTexts(question)
       .flatMap(splitReadings)
-      .flatMap(({ text, reading }) => (reading && !exceptions[text]?.includes(reading) ? { question, text, reading } : [])),
+      .flatMap(({ text, reading }) =>
+        reading && !exceptions[text]?.includes(reading) ? { question, text, reading } : [],
+      ),
   );
   return [...groupBy(uses, ({ text }) => text)].flatMap(([word, group]) => {
-    const [usual = [], ...others] = [...groupBy(group, ({ reading }) => reading).values()].sort((a, b) => b.length - a.length);
+    const [usual = [], ...others] = [...groupBy(group, ({ reading }) => reading).values()].sort(
+      (a, b) => b.length - a.length,
+    );
     const strays = exceptions[word] ? group : others.flat();
     const expected = exceptions[word]?.join(' or ') ?? `${usual[0]?.reading} in ${usual[0]?.question.id}`;
-    return strays.map(({ question, reading }) => ({ question, cause: `${word} reads ${reading} here and ${expected}` }));
+    return strays.map(({ question, reading }) => ({
+      question,
+      cause: `${word} reads ${reading} here and ${expected}`,
+    }));
   });
 }
 

@@ -12,7 +12,11 @@ const EXPLANATION_LENGTH = { min: 60, max: 160 };
 const when = (fails: boolean, cause: string): string[] => (fails ? [cause] : []);
 const folded = (marked: string): string => foldText(withoutReadings(marked));
 
-export const shownTexts = (question: Question): string[] => [question.prompt, ...question.choices, question.explanation];
+export const shownTexts = (question: Question): string[] => [
+  question.prompt,
+  ...question.choices,
+  question.explanation,
+];
 
 const readingsAreWellFormed: QuestionRule = (question) =>
   [...shownTexts(question), ...question.acceptedAnswers].flatMap(splitReadings).flatMap(({ text, reading }) => {
@@ -35,12 +39,17 @@ const promptHidesItsAnswer: QuestionRule = (question) => {
   const cause = 'the prompt holds its answer';
   switch (question.format) {
     case 'typed':
-      return [question.answer, ...question.acceptedAnswers].filter(holds).map((name) => `${cause}: ${withoutReadings(name)}`);
+      return [question.answer, ...question.acceptedAnswers]
+        .filter(holds)
+        .map((name) => `${cause}: ${withoutReadings(name)}`);
     case 'year':
       return when(new RegExp(`(?<!\\d)${Math.abs(Number(question.answer))}年`).test(prompt), cause);
     case 'choice4':
       // A prompt may list several of its options, as one that asks for an interval does.
-      return when(question.choices.every((choice, index) => holds(choice) === (String(index) === question.answer)), cause);
+      return when(
+        question.choices.every((choice, index) => holds(choice) === (String(index) === question.answer)),
+        cause,
+      );
     default:
       return [];
   }
@@ -59,11 +68,18 @@ const storedAnswersPass: QuestionRule = (question) =>
 
 const typedAnswerHasItsReading: QuestionRule = ({ format, prompt, answer, acceptedAnswers: [first = ''] }) => {
   if (format !== 'typed') return [];
-  const isFullyRead = withoutReadings(first) === answer && splitReadings(first).every((run) => run.reading ?? !KANJI.test(run.text));
+  const isFullyRead =
+    withoutReadings(first) === answer && splitReadings(first).every((run) => run.reading ?? !KANJI.test(run.text));
   return [
     ...when(answer !== withoutReadings(answer), 'the answer holds reading marks'),
-    ...when(KANJI.test(answer) && !isFullyRead, 'the first accepted answer is not the answer with a reading on all its kanji'),
-    ...when(/漢字[^。]{0,5}で(?:答|書き|書け|何)/.test(prompt), 'the prompt demands kanji, but the reading is accepted'),
+    ...when(
+      KANJI.test(answer) && !isFullyRead,
+      'the first accepted answer is not the answer with a reading on all its kanji',
+    ),
+    ...when(
+      /漢字[^。]{0,5}で(?:答|書き|書け|何)/.test(prompt),
+      'the prompt demands kanji, but the reading is accepted',
+    ),
   ];
 };
 

@@ -14,7 +14,15 @@ export interface AccuracyLine {
   attempts: number;
 }
 
-export function AccuracyCard({ title, lines, tone }: { title: string; lines: AccuracyLine[]; tone: Tone }): ReactElement {
+export function AccuracyCard({
+  title,
+  lines,
+  tone,
+}: {
+  title: string;
+  lines: AccuracyLine[];
+  tone: Tone;
+}): ReactElement {
   return (
     <Card>
       <Heading>{title}</Heading>

@@ -18,7 +18,17 @@ interface ComparisonProps {
   answer?: SessionAnswer;
 }
 
-function Panel({ label, tone, testID, children }: { label: string; tone: Tone; testID: string; children: ReactNode }): ReactElement {
+function Panel({
+  label,
+  tone,
+  testID,
+  children,
+}: {
+  label: string;
+  tone: Tone;
+  testID: string;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View testID={testID} style={[styles.panel, { backgroundColor: tones[tone].tint }]}>
       <Caption bold color={tones[tone].ink}>
@@ -57,9 +67,16 @@ function OrderComparison({ question, answer }: ComparisonProps): ReactElement {
           <Pill isSolid tone="green" label={String(place + 1)} />
           <View style={styles.cardText}>
             <BankText marked={card} />
-            {givenOrder?.[place] === place && <Pill tone="neutral" icon="checkmark" label={strings.feedback.inPlace} style={styles.mark} />}
+            {givenOrder?.[place] === place && (
+              <Pill tone="neutral" icon="checkmark" label={strings.feedback.inPlace} style={styles.mark} />
+            )}
             {givenOrder && givenOrder[place] !== place && (
-              <Pill tone="red" icon="close" label={strings.feedback.misplaced(givenOrder.indexOf(place) + 1)} style={styles.mark} />
+              <Pill
+                tone="red"
+                icon="close"
+                label={strings.feedback.misplaced(givenOrder.indexOf(place) + 1)}
+                style={styles.mark}
+              />
             )}
           </View>
         </View>
@@ -80,8 +97,14 @@ export function AnswerComparison({ question, answer }: ComparisonProps): ReactEl
         </Panel>
       )}
       <Panel label={strings.feedback.rightAnswer} tone="green" testID="right-answer">
-        {isTyped ? <BankText size="heading" marked={answerWithReadings(question)} /> : <AnswerText question={question} given={question.answer} />}
-        {isTyped && answer?.isCorrect && usedKanaForKanji(question, answer.givenAnswer) && <Caption>{strings.feedback.kanjiNote}</Caption>}
+        {isTyped ? (
+          <BankText size="heading" marked={answerWithReadings(question)} />
+        ) : (
+          <AnswerText question={question} given={question.answer} />
+        )}
+        {isTyped && answer?.isCorrect && usedKanaForKanji(question, answer.givenAnswer) && (
+          <Caption>{strings.feedback.kanjiNote}</Caption>
+        )}
       </Panel>
     </>
   );

@@ -29,7 +29,12 @@ export function Button({ label, tone = 'green', isSmall, grows, style, ...rest }
         style,
       ]}
     >
-      <Text bold centered size={isSmall ? 'small' : 'body'} color={rest.disabled ? colors.secondaryText : tones[tone].onFill}>
+      <Text
+        bold
+        centered
+        size={isSmall ? 'small' : 'body'}
+        color={rest.disabled ? colors.secondaryText : tones[tone].onFill}
+      >
         {label}
       </Text>
     </PressableCard>
@@ -43,7 +48,12 @@ interface IconButtonProps extends Pick<PressableCardProps, 'onPress' | 'disabled
 
 export function IconButton({ icon, label, ...rest }: IconButtonProps): ReactElement {
   return (
-    <Pressable role="button" aria-label={label} {...rest} style={({ pressed }) => [styles.icon, pressed && styles.iconPressed]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      {...rest}
+      style={({ pressed }) => [styles.icon, pressed && styles.iconPressed]}
+    >
       <Icon name={icon} size={26} color={rest.disabled ? colors.edge : colors.secondaryText} />
     </Pressable>
   );
@@ -54,6 +64,12 @@ const styles = StyleSheet.create({
   large: { minHeight: 52 },
   grows: { flexGrow: 1 },
   disabled: { backgroundColor: colors.border },
-  icon: { width: TARGET_SIZE, height: TARGET_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  icon: {
+    width: TARGET_SIZE,
+    height: TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
   iconPressed: { backgroundColor: colors.border },
 });

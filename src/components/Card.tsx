@@ -1,5 +1,13 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { tick } from '@/lib/haptics';
 import { TARGET_SIZE, type Tone, colors, raised, space, tones } from '@/theme';

@@ -47,7 +47,13 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
     <DialogContext value={dialogs}>
       {children}
       {open && (
-        <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={open.title} onRequestClose={() => close(false)}>
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={open.title}
+          onRequestClose={() => close(false)}
+        >
           <ScrollView style={styles.scrim} contentContainerStyle={styles.center}>
             <Card style={styles.dialog}>
               <Heading size="prompt" centered>
@@ -59,7 +65,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
                 </Text>
               )}
               <View style={styles.buttons}>
-                <Button tone="neutral" label={open.cancel ?? (open.confirm ? strings.cancel : strings.ok)} onPress={() => close(false)} />
+                <Button
+                  tone="neutral"
+                  label={open.cancel ?? (open.confirm ? strings.cancel : strings.ok)}
+                  onPress={() => close(false)}
+                />
                 {open.confirm && <Button tone={open.tone} label={open.confirm} onPress={() => close(true)} />}
               </View>
             </Card>

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Figures } from '@/domain/figures';
 import { formatCount, formatFraction, formatPercent, strings } from '@/lib/strings';
-import { space, wrappingRow } from '@/theme';
+import { space } from '@/theme';
 
 import { ProgressBar } from './ProgressBar';
 import { Caption, Text } from './Text';
+
+export const figureLine = { flexDirection: 'row', gap: space.xs } as const;
 
 interface FigureProps {
   label: string;
@@ -17,13 +19,13 @@ interface FigureProps {
 
 export function Figure({ label, value, note, testID }: FigureProps): ReactElement {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={[styles.figure, note !== undefined && styles.noted]}>
       <Caption>{label}</Caption>
       <View style={styles.value}>
         <Text bold size="prompt" testID={testID}>
           {value}
         </Text>
-        {note && <Caption>{note}</Caption>}
+        {Boolean(note) && <Caption>{note}</Caption>}
       </View>
     </View>
   );
@@ -33,13 +35,13 @@ export function Figure({ label, value, note, testID }: FigureProps): ReactElemen
 export function FigureRow({ figures: { total, studied, attempts, correct } }: { figures: Figures }): ReactElement {
   return (
     <>
-      <View style={wrappingRow}>
+      <View style={figureLine}>
         <Figure label={strings.figures.total} value={formatCount(total)} testID="total" />
         <Figure label={strings.figures.studied} value={formatCount(studied)} testID="studied" />
         <Figure
           label={strings.figures.accuracy}
           value={formatPercent(correct, attempts)}
-          note={attempts > 0 ? formatFraction(correct, attempts) : undefined}
+          note={attempts > 0 ? formatFraction(correct, attempts) : ''}
           testID="accuracy"
         />
       </View>
@@ -49,6 +51,7 @@ export function FigureRow({ figures: { total, studied, attempts, correct } }: { 
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
+  figure: { flex: 1 },
+  noted: { flex: 1.3 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
 });

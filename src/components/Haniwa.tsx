@@ -24,7 +24,10 @@ export function Haniwa({ size, isCheering }: { size: number; isCheering?: boolea
         <Path d="M23.6 94h52.8l.3 7H23.3z" fill={colors.clayShade} />
         <Ellipse cx={40} cy={35} rx={4.5} ry={6} fill={colors.clayHollow} />
         <Ellipse cx={60} cy={35} rx={4.5} ry={6} fill={colors.clayHollow} />
-        <Path d={isCheering ? 'M41 51h18a9 11 0 0 1-18 0z' : 'M45 56a5 8 0 1 0 10 0a5 8 0 1 0-10 0z'} fill={colors.clayHollow} />
+        <Path
+          d={isCheering ? 'M41 51h18a9 11 0 0 1-18 0z' : 'M45 56a5 8 0 1 0 10 0a5 8 0 1 0-10 0z'}
+          fill={colors.clayHollow}
+        />
       </Svg>
     </View>
   );

@@ -26,5 +26,12 @@ export function Message({ text, isCheering, children }: MessageProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  message: { ...column, flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, paddingVertical: space.xl },
+  message: {
+    ...column,
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingVertical: space.xl,
+  },
 });

@@ -27,5 +27,12 @@ export function Pill({ label, tone, icon, isSolid, style, ...rest }: PillProps):
 }
 
 const styles = StyleSheet.create({
-  pill: { ...row, gap: space.xs, maxWidth: '100%', paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.md },
+  pill: {
+    ...row,
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.md,
+  },
 });

@@ -13,7 +13,15 @@ interface ProgressBarProps {
 
 export function ProgressBar({ label, part, whole, tone = 'green' }: ProgressBarProps): ReactElement {
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={whole} aria-valuenow={part} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={whole}
+      aria-valuenow={part}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${100 * barFillOf(part, whole)}%`, backgroundColor: tones[tone].fill }]} />
     </View>
   );

@@ -39,7 +39,12 @@ interface QuestionRowProps extends Opening {
 export function QuestionRow({ question, answer, isOpen, onToggle, children }: QuestionRowProps): ReactElement {
   return (
     <Card style={styles.card} testID={`row-${question.id}`}>
-      <Pressable role="button" aria-expanded={isOpen} onPress={onToggle} style={({ pressed }) => [styles.summary, pressed && styles.pressed]}>
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={onToggle}
+        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+      >
         <View style={row}>
           <View style={styles.marks}>
             {children}

@@ -17,7 +17,14 @@ interface RadioRowProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-export function RadioRow<Value>({ label, values, selected, labelOf, isDisabled, onSelect }: RadioRowProps<Value>): ReactElement {
+export function RadioRow<Value>({
+  label,
+  values,
+  selected,
+  labelOf,
+  isDisabled,
+  onSelect,
+}: RadioRowProps<Value>): ReactElement {
   return (
     <View style={styles.group}>
       <Caption bold aria-hidden>
@@ -52,6 +59,14 @@ export function RadioRow<Value>({ label, values, selected, labelOf, isDisabled, 
 
 const styles = StyleSheet.create({
   group: { gap: space.xs },
-  option: { ...row, gap: space.xs, flexGrow: 1, maxWidth: '100%', justifyContent: 'center', padding: space.sm, borderRadius: radius.md },
+  option: {
+    ...row,
+    gap: space.xs,
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    padding: space.sm,
+    borderRadius: radius.md,
+  },
   disabled: { backgroundColor: colors.border },
 });

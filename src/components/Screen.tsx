@@ -55,7 +55,13 @@ export function Body({ children, ref }: { children: ReactNode; ref?: Ref<ScrollV
 
 export function Footer({ children, tone = 'neutral' }: { children: ReactNode; tone?: Tone }): ReactElement {
   return (
-    <View style={[styles.footer, { backgroundColor: tones[tone].tint }, tone !== 'neutral' && { borderTopColor: tones[tone].fill }]}>
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: tones[tone].tint },
+        tone !== 'neutral' && { borderTopColor: tones[tone].fill },
+      ]}
+    >
       <View style={styles.footerContent}>{children}</View>
     </View>
   );

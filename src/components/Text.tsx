@@ -19,7 +19,16 @@ export interface TextProps extends NativeTextProps {
   lineSpacing?: number;
 }
 
-export function Text({ size = 'body', bold, color = colors.text, centered, isJapanese, lineSpacing = 1.4, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  size = 'body',
+  bold,
+  color = colors.text,
+  centered,
+  isJapanese,
+  lineSpacing = 1.4,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const scale = use(TextScaleContext);
   const fontSize = typeSizes[size] * scale;
   return (
@@ -28,7 +37,13 @@ export function Text({ size = 'body', bold, color = colors.text, centered, isJap
       {...(isJapanese && JAPANESE)}
       {...rest}
       style={[
-        { fontFamily: bold ? fonts.bold : fonts.regular, fontSize, lineHeight: fontSize * lineSpacing, color, flexShrink: 1 },
+        {
+          fontFamily: bold ? fonts.bold : fonts.regular,
+          fontSize,
+          lineHeight: fontSize * lineSpacing,
+          color,
+          flexShrink: 1,
+        },
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -18,7 +18,13 @@ interface ToggleProps {
 export function Toggle({ label, isOn, onChange, style }: ToggleProps): ReactElement {
   const flip = (): void => onChange(!isOn);
   return (
-    <PressableCard role="switch" aria-checked={isOn} onPress={flip} {...spaceKeyProps(flip)} style={[styles.toggle, style]}>
+    <PressableCard
+      role="switch"
+      aria-checked={isOn}
+      onPress={flip}
+      {...spaceKeyProps(flip)}
+      style={[styles.toggle, style]}
+    >
       <Text bold>{label}</Text>
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={styles.knob} />

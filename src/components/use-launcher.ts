@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { bank } from '@/lib/bank/bank';
-import { useTrack } from '@/lib/analytics';
+import { createTracker, releaseSender } from '@/lib/analytics';
 import { openRunOf } from '@/lib/records/records-store';
 import { useRecordsStore } from '@/lib/records/use-records';
 import type { StackNavigation } from '@/lib/routes';
@@ -22,7 +22,7 @@ export function useLauncher(): Launcher {
   const { name: origin } = useRoute();
   const store = useRecordsStore();
   const { ask } = useDialogs();
-  const track = useTrack();
+  const track = createTracker(() => store.getState().settings.analyticsEnabled, releaseSender);
   const isStarting = useRef(false);
 
   const canEnter = async (): Promise<boolean> => {

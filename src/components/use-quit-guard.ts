@@ -8,7 +8,13 @@ import { type DialogText, useDialogs } from './Dialog';
 
 export function quitDialog(isMock: boolean): DialogText {
   const { quitTitle, quitDetail, quit, keepGoing } = strings.quiz;
-  return { title: quitTitle, detail: isMock ? strings.mock.quitDetail : quitDetail, confirm: quit, cancel: keepGoing, tone: 'red' };
+  return {
+    title: quitTitle,
+    detail: isMock ? strings.mock.quitDetail : quitDetail,
+    confirm: quit,
+    cancel: keepGoing,
+    tone: 'red',
+  };
 }
 
 /** Every way out of an open session asks first: the quit button, the back button, a swipe and the browser's Back. */

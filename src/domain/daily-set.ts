@@ -14,9 +14,14 @@ export type DailySet = z.infer<typeof dailySetSchema>;
 
 export function drawDailySet(questions: readonly QuestionSummary[], stats: Stats, localDate: LocalDate): DailySet {
   const random = seededRandom(localDate);
-  const weak = sample(questions.filter(({ id }) => stats.get(id)?.isWeak), MOST_WEAK, random);
+  const weak = sample(
+    questions.filter(({ id }) => stats.get(id)?.isWeak),
+    MOST_WEAK,
+    random,
+  );
   const picks = [...weak, ...sample(unstudiedOf(questions, stats), SET_SIZE - weak.length, random)];
-  const oldest = picks.length < SET_SIZE ? longestUnseenOf(questions, stats).filter((question) => !weak.includes(question)) : [];
+  const oldest =
+    picks.length < SET_SIZE ? longestUnseenOf(questions, stats).filter((question) => !weak.includes(question)) : [];
   return { localDate, questionIds: idsOf([...picks, ...oldest].slice(0, SET_SIZE)) };
 }
 

@@ -24,7 +24,11 @@ export function landingPlaceOf(heights: readonly number[], from: number, distanc
   const step = Math.sign(distance);
   let place = from;
   let left = Math.abs(distance);
-  for (let next = heights[place + step]; step !== 0 && next !== undefined && left > next / 2; next = heights[place + step]) {
+  for (
+    let next = heights[place + step];
+    step !== 0 && next !== undefined && left > next / 2;
+    next = heights[place + step]
+  ) {
     left -= next;
     place += step;
   }

@@ -22,7 +22,8 @@ function printedOf(question: Question): Printed {
   };
 }
 
-const givesAway = (first: Printed, second: Printed): boolean => second.answer !== null && first.text.includes(second.answer);
+const givesAway = (first: Printed, second: Printed): boolean =>
+  second.answer !== null && first.text.includes(second.answer);
 
 /** Takes tier after tier. Within a tier, a question that prints another's answer waits until the tier has no other. */
 function pickApart(tiers: Question[][], size: number): Question[] {
@@ -39,16 +40,26 @@ function pickApart(tiers: Question[][], size: number): Question[] {
   return picked.map(({ question }) => question);
 }
 
-export function drawEraSet(pool: readonly Question[], stats: Stats, { eraOrder, eraSetSize }: EraSetChoice, random: Random): string[] {
+export function drawEraSet(
+  pool: readonly Question[],
+  stats: Stats,
+  { eraOrder, eraSetSize }: EraSetChoice,
+  random: Random,
+): string[] {
   const shuffled = shuffle(pool, random);
   if (eraOrder === 'shuffled') return idsOf(eraSetSize === 'all' ? shuffled : pickApart([shuffled], eraSetSize));
   const unstudied = unstudiedOf(shuffled, stats);
   const byLevel = [1, 2, 3].map((level) => unstudied.filter((question) => question.level === level));
-  return idsOf(eraSetSize === 'all' ? byLevel.flat() : pickApart([...byLevel, longestUnseenOf(pool, stats)], eraSetSize));
+  return idsOf(
+    eraSetSize === 'all' ? byLevel.flat() : pickApart([...byLevel, longestUnseenOf(pool, stats)], eraSetSize),
+  );
 }
 
 /** How many questions the choice would serve. */
-export function eraSetSizeOf({ total, studied }: { total: number; studied: number }, { eraOrder, eraSetSize }: EraSetChoice): number {
+export function eraSetSizeOf(
+  { total, studied }: { total: number; studied: number },
+  { eraOrder, eraSetSize }: EraSetChoice,
+): number {
   if (eraSetSize !== 'all') return Math.min(eraSetSize, total);
   return eraOrder === 'shuffled' ? total : total - studied;
 }

@@ -23,7 +23,10 @@ function apportion(sizes: number[], seats: number): number[] {
 
 /** A paper in era order, from the questions of each era. */
 export function drawMockTest(eras: readonly (readonly QuestionSummary[])[], random: Random): QuestionSummary[] {
-  const shares = apportion(eras.map(({ length }) => length), MOCK_SIZE);
+  const shares = apportion(
+    eras.map(({ length }) => length),
+    MOCK_SIZE,
+  );
   for (let draws = 1; ; draws++) {
     const paper = eras.flatMap((questions, index) => sample(questions, shares[index] ?? 0, random));
     if (new Set(paper.map(({ format }) => format)).size >= FEWEST_FORMATS || draws === MOST_DRAWS) return paper;

@@ -46,7 +46,8 @@ export type DraftEntry = z.infer<typeof draftEntrySchema>;
 export type MockPaper = z.infer<typeof mockPaperSchema>;
 export type Session = z.infer<typeof sessionSchema>;
 export type PastSession = z.infer<typeof pastSessionSchema>;
-export type SessionOutline = Pick<Session, 'mode' | 'questionIds'> & Partial<Pick<Session, 'eraId' | 'unitId' | 'dailyDate'>>;
+export type SessionOutline = Pick<Session, 'mode' | 'questionIds'> &
+  Partial<Pick<Session, 'eraId' | 'unitId' | 'dailyDate'>>;
 
 export interface SessionAnswer {
   givenAnswer: string;

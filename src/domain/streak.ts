@@ -29,6 +29,9 @@ export function activityOf(record: StudyRecord, today: LocalDate): number[][] {
   const day = noonOf(hasFutureDates(record, today) ? today : studyDateOf(record, today));
   const length = (ACTIVITY_WEEKS - 1) * DAYS_IN_WEEK + day.getDay() + 1;
   const answers: number[] = [];
-  for (; answers.length < length; day.setDate(day.getDate() - 1)) answers.unshift(record.studyDays.get(localDateOf(day)) ?? 0);
-  return Array.from({ length: ACTIVITY_WEEKS }, (_, week) => answers.slice(week * DAYS_IN_WEEK, (week + 1) * DAYS_IN_WEEK));
+  for (; answers.length < length; day.setDate(day.getDate() - 1))
+    answers.unshift(record.studyDays.get(localDateOf(day)) ?? 0);
+  return Array.from({ length: ACTIVITY_WEEKS }, (_, week) =>
+    answers.slice(week * DAYS_IN_WEEK, (week + 1) * DAYS_IN_WEEK),
+  );
 }

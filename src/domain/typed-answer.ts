@@ -1,6 +1,6 @@
 import { DASH, foldText, tidy } from './fold-text';
 import type { Question } from './question';
-import { splitReadings, withoutReadings } from './readings';
+import { type TextRun, splitReadings, withoutReadings } from './readings';
 
 export const MAX_ANSWER_LENGTH = 100;
 
@@ -9,40 +9,43 @@ export type TypedProblem = 'empty' | 'tooLong';
 
 const KANJI = /[\u3400-\u9FFF\uF900-\uFAFF々]/;
 // The ヶ of 関ヶ原 and the counter of 二十一か条, each of which has several spellings.
-const LINKING_KE = /[ヶヵ]|(?<=[\u4E00-\u9FFF])ケ(?=[\u4E00-\u9FFF])|(?<=[\d一二三四五六七八九十])[かカ箇](?=[条国年月所])/g;
+const LINKING_KE =
+  /[ヶヵ]|(?<=[\u4E00-\u9FFF])ケ(?=[\u4E00-\u9FFF])|(?<=[\d一二三四五六七八九十])[かカ箇](?=[条国年月所])/g;
 const BRACKETED = /\(([^()]*)\)/g;
 
 const unbracket = (text: string): string => text.replace(/[()]/g, '');
 
-function withEveryKe(name: string): string[] {
-  return [name, ...[...'ヶヵケがか箇'].map((spelling) => name.replace(LINKING_KE, spelling))];
+function patternOf(text: string): string {
+  return unbracket(foldText(text))
+    .replace(/[\\^$*+?[\]{}|]/g, '\\$&')
+    .replaceAll('ゖ', '[ゖゕけがか箇]');
 }
 
-/** Every mix of kanji and kana that a name's reading marks allow. */
-function mixedSpellings(marked: string): string[] {
-  return splitReadings(marked).reduce(
-    (starts, { text, reading }) => starts.flatMap((start) => (reading ? [start + text, start + reading] : start + text)),
-    [''],
-  );
+/** A marked part may be typed in kanji, in kana, or in kanji with its reading in brackets. */
+function runPatternOf({ text, reading }: TextRun): string {
+  if (!reading) return patternOf(text);
+  // The の of 源頼朝 is spoken, and sometimes typed.
+  const linkingNo = reading.endsWith('の') && !/[野乃之濃]$/.test(text) ? 'の?' : '';
+  return `(?:${patternOf(text)}${linkingNo}(?:\\(${patternOf(reading)}\\))?|${patternOf(reading)})`;
 }
 
-function foldAll(names: string[]): Set<string> {
-  return new Set([...new Set(names.flatMap(withEveryKe))].map((name) => unbracket(foldText(name))));
+/** Matches the folded spellings of the names. */
+function matcherOf(names: string[]): RegExp {
+  const patterns = names.flatMap((marked) => {
+    const plain = withoutReadings(marked).replace(LINKING_KE, 'ヶ');
+    let end = 0;
+    const runs = splitReadings(marked).map((run) => ({ ...run, text: plain.slice(end, (end += run.text.length)) }));
+    // Whole as well as in parts, since a numeral may run across two parts.
+    return [patternOf(plain), runs.map(runPatternOf).join('')];
+  });
+  return new RegExp(`^(?:${patterns.join('|')})$`);
 }
 
-/** 六波羅(ろくはら)探題 names the answer once, with a reading. */
-function dropBracketedReadings(folded: string, key: AnswerKey): string {
-  return key.acceptedAnswers
-    .flatMap(splitReadings)
-    .reduce((rest, { text, reading }) => (reading ? rest.replace(foldText(`${text}(${reading})`), foldText(text)) : rest), folded);
-}
-
-function isAmong(names: ReadonlySet<string>, given: string, key: AnswerKey): boolean {
+function isAmong(names: RegExp, given: string): boolean {
   // A dash stands for ー in ペリ-, and for ・ in 5-15事件.
-  return [given, tidy(given).replace(DASH, '・')].some((reading) => {
-    const folded = dropBracketedReadings(foldText(reading), key);
+  return [given, tidy(given).replace(DASH, '・')].map(foldText).some((folded) => {
     const parts = [folded.replace(BRACKETED, ''), ...[...folded.matchAll(BRACKETED)].map((match) => match[1] ?? '')];
-    return names.has(unbracket(folded)) || parts.every((part) => names.has(part));
+    return names.test(folded) || names.test(unbracket(folded)) || parts.every((part) => names.test(part));
   });
 }
 
@@ -53,7 +56,7 @@ export function typedProblem(given: string): TypedProblem | null {
 
 export function matchesTypedAnswer(key: AnswerKey, given: string): boolean {
   if (typedProblem(given)) return false;
-  return isAmong(foldAll([key.answer, ...key.acceptedAnswers].flatMap(mixedSpellings)), given, key);
+  return isAmong(matcherOf([key.answer, ...key.acceptedAnswers]), given);
 }
 
 /** Whether an accepted answer used kana where the exam may ask for kanji. */
@@ -63,7 +66,7 @@ export function usedKanaForKanji(key: AnswerKey, given: string): boolean {
   return (
     KANJI.test(key.answer) &&
     /[ぁ-ヶ]/.test(outsideBrackets) &&
-    ![given, outsideBrackets].some((text) => isAmong(foldAll(inKanji), text, key))
+    ![given, outsideBrackets].some((text) => isAmong(matcherOf(inKanji), text))
   );
 }
 

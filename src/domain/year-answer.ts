@@ -4,7 +4,11 @@ export type YearEntry = { year: number } | { problem: YearProblem };
 const BCE_PREFIX = /^(?:[-‐‑‒–—―−ー]|紀元前|前|b\.?c\.?(?:e\.?)?)\s*/i;
 const YEAR = /^(?:西暦)?\s*(\d{1,4})\s*年?$/;
 
-const clean = (text: string): string => text.normalize('NFKC').replace(/\p{Cf}/gu, '').trim();
+const clean = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 
 /** Whether the text itself says BCE, as `-221` and `紀元前221` do. */
 export function saysBce(text: string): boolean {

@@ -2,15 +2,15 @@ import { type KeyboardEvent as ReactKeyboardEvent, useEffect, useEffectEvent } f
 import type { TextInput, View } from 'react-native';
 
 // A held Enter would answer, skip the feedback and answer again.
-  document.addEventListener(
-    'keydown',
-    (event) => {
-      if (!event.repeat || event.key !== 'Enter') return;
-      event.preventDefault();
-      event.stopPropagation();
-    },
-    { capture: true },
-  );
+document.addEventListener(
+  'keydown',
+  (event) => {
+    if (!event.repeat || event.key !== 'Enter') return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+  { capture: true },
+);
 
 export function useShortcuts(actionsByKey: Record<string, () => void>): void {
   const onKeyDown = useEffectEvent(({ key, repeat, ctrlKey, metaKey, altKey }: KeyboardEvent) => {

@@ -9,7 +9,12 @@ import { ALL_QUESTIONS, questionsIn } from './bank/catalog';
 
 /** What the learner asked to study. */
 export type SetPlan =
-  | { mode: 'random' | 'today' | 'era' | 'review'; eraId?: string | null; unitId?: string | null; questionIds?: undefined }
+  | {
+      mode: 'random' | 'today' | 'era' | 'review';
+      eraId?: string | null;
+      unitId?: string | null;
+      questionIds?: undefined;
+    }
   | { mode: 'review' | 'mock'; questionIds: string[] };
 
 export function drawPlan(plan: SetPlan, store: RecordsStore): SessionOutline {

@@ -9,7 +9,6 @@ export const colors = {
   text: '#1E1E28',
   secondaryText: '#4B4B5A',
   scrim: 'rgba(30, 30, 40, 0.55)',
-  glaze: 'rgba(255, 255, 255, 0.6)',
   greenLight: '#A5E66B',
   clay: '#E8A266',
   clayShade: '#C97F43',
@@ -45,6 +44,11 @@ export const CONTENT_WIDTH = 680;
 export const raised = { borderWidth: 2, borderBottomWidth: 4, borderRadius: radius.lg } as const;
 
 /** Centres content and caps its width on a wide screen. */
-export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: space.lg } as const;
+export const column = {
+  width: '100%',
+  maxWidth: CONTENT_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: space.lg,
+} as const;
 export const row = { flexDirection: 'row', alignItems: 'center', gap: space.sm } as const;
 export const wrappingRow = { ...row, flexWrap: 'wrap' } as const;

@@ -55,7 +55,10 @@ function Row({ shift, isLifted, onHeight, onTouch, onDrag, onDrop, children }: R
     .onEnd(({ absoluteY }, isCompleted) => onDrop(isCompleted ? absoluteY - touchedAt.get() : 0))
     .onFinalize(() => onTouch(false));
   return (
-    <Animated.View onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)} style={[style, isLifted && styles.lifted]}>
+    <Animated.View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[style, isLifted && styles.lifted]}
+    >
       {children((grabbable) => (
         <GestureDetector gesture={pan}>{grabbable}</GestureDetector>
       ))}

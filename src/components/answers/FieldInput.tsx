@@ -74,7 +74,11 @@ export function YearInput({ entry, onChange, ...input }: InputProps): ReactEleme
   };
   // Switching BCE off also takes a typed minus sign out of the field.
   const setBce = (isSwitchedOn: boolean): void =>
-    change(saysBce(year.text) ? { text: withoutBce(year.text), isSwitchedOn, rewrites: year.rewrites + 1 } : { ...year, isSwitchedOn });
+    change(
+      saysBce(year.text)
+        ? { text: withoutBce(year.text), isSwitchedOn, rewrites: year.rewrites + 1 }
+        : { ...year, isSwitchedOn },
+    );
   return (
     <>
       <Field
@@ -85,7 +89,12 @@ export function YearInput({ entry, onChange, ...input }: InputProps): ReactEleme
         initialText={year.text}
         onChange={(text) => change({ ...year, text })}
       />
-      <Toggle label={strings.quiz.bce} isOn={year.isSwitchedOn || saysBce(year.text)} onChange={setBce} style={styles.bce} />
+      <Toggle
+        label={strings.quiz.bce}
+        isOn={year.isSwitchedOn || saysBce(year.text)}
+        onChange={setBce}
+        style={styles.bce}
+      />
     </>
   );
 }

@@ -40,7 +40,12 @@ export function ChoiceInput(input: InputProps): ReactElement {
         const tone = toneOf(input, String(stored));
         const choice = question.choices[stored] ?? '';
         return (
-          <PressableCard key={stored} {...optionProps(input, String(stored))} accessibilityLanguage="ja" style={styles.choice}>
+          <PressableCard
+            key={stored}
+            {...optionProps(input, String(stored))}
+            accessibilityLanguage="ja"
+            style={styles.choice}
+          >
             <View aria-hidden style={[styles.badge, tone !== 'neutral' && { backgroundColor: tones[tone].fill }]}>
               {isGraded && tone !== 'neutral' ? (
                 <Icon name={tone === 'green' ? 'checkmark' : 'close'} size={20} color={tones[tone].onFill} />
@@ -68,8 +73,21 @@ export function TrueFalseInput(input: InputProps): ReactElement {
       {['o', 'x'].map((value) => {
         const label = value === 'o' ? strings.quiz.trueLabel : strings.quiz.falseLabel;
         return (
-          <PressableCard key={value} {...optionProps(input, value)} aria-label={`${value === 'o' ? '○' : '×'} ${label}`} style={styles.mark}>
-            <Svg width={56} height={56} viewBox="0 0 56 56" fill="none" stroke={colors.secondaryText} strokeWidth={7} strokeLinecap="round">
+          <PressableCard
+            key={value}
+            {...optionProps(input, value)}
+            aria-label={`${value === 'o' ? '○' : '×'} ${label}`}
+            style={styles.mark}
+          >
+            <Svg
+              width={56}
+              height={56}
+              viewBox="0 0 56 56"
+              fill="none"
+              stroke={colors.secondaryText}
+              strokeWidth={7}
+              strokeLinecap="round"
+            >
               {value === 'o' ? <Circle cx={28} cy={28} r={22} /> : <Path d="M9 9l38 38M47 9L9 47" />}
             </Svg>
             <Text bold>{label}</Text>
@@ -83,7 +101,14 @@ export function TrueFalseInput(input: InputProps): ReactElement {
 const styles = StyleSheet.create({
   choices: { gap: space.sm },
   choice: { ...row, gap: space.md, minHeight: 56, paddingVertical: space.sm },
-  badge: { minWidth: 30, minHeight: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm, backgroundColor: colors.page },
+  badge: {
+    minWidth: 30,
+    minHeight: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    backgroundColor: colors.page,
+  },
   choiceText: { flex: 1 },
   pair: { flexDirection: 'row', gap: space.md },
   mark: { flex: 1, alignItems: 'center', paddingVertical: space.lg },

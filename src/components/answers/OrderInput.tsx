@@ -62,8 +62,20 @@ function OrderCard({ marked, place, lastPlace, isLifted, grip, onMove }: OrderCa
         </View>,
       )}
       <View style={styles.buttons}>
-        <IconButton ref={up} icon="chevron-up" label={strings.quiz.moveUp(name)} disabled={place === 0} onPress={() => moveTo(place - 1)} />
-        <IconButton ref={down} icon="chevron-down" label={strings.quiz.moveDown(name)} disabled={place === lastPlace} onPress={() => moveTo(place + 1)} />
+        <IconButton
+          ref={up}
+          icon="chevron-up"
+          label={strings.quiz.moveUp(name)}
+          disabled={place === 0}
+          onPress={() => moveTo(place - 1)}
+        />
+        <IconButton
+          ref={down}
+          icon="chevron-down"
+          label={strings.quiz.moveDown(name)}
+          disabled={place === lastPlace}
+          onPress={() => moveTo(place + 1)}
+        />
       </View>
     </Card>
   );
@@ -88,7 +100,14 @@ export function OrderInput({ question, sessionId, entry, onChange }: InputProps)
         onMove={move}
         onTouch={lockScroll}
         rowOf={(card, place, grip, isLifted) => (
-          <OrderCard marked={question.choices[card] ?? ''} place={place} lastPlace={cards.length - 1} isLifted={isLifted} grip={grip} onMove={move} />
+          <OrderCard
+            marked={question.choices[card] ?? ''}
+            place={place}
+            lastPlace={cards.length - 1}
+            isLifted={isLifted}
+            grip={grip}
+            onMove={move}
+          />
         )}
       />
     </>

@@ -26,7 +26,13 @@ export function UnitCard({ unit, figures, choice, onStart }: UnitCardProps): Rea
       {size === 0 ? (
         <Caption>{strings.eras.noneRemaining}</Caption>
       ) : (
-        <Button isSmall tone="neutral" label={label} aria-label={`${label}: ${strings.nameOf(unit)}`} onPress={onStart} />
+        <Button
+          isSmall
+          tone="neutral"
+          label={label}
+          aria-label={`${label}: ${strings.nameOf(unit)}`}
+          onPress={onStart}
+        />
       )}
     </Card>
   );

@@ -11,5 +11,15 @@ function toneOf(seconds: number): Tone {
 
 export function Countdown({ seconds }: { seconds: number }): ReactElement {
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  return <Pill accessible role="timer" aria-label={strings.mock.timeLeft(time)} icon="timer" tone={toneOf(seconds)} label={time} testID="countdown" />;
+  return (
+    <Pill
+      accessible
+      role="timer"
+      aria-label={strings.mock.timeLeft(time)}
+      icon="timer"
+      tone={toneOf(seconds)}
+      label={time}
+      testID="countdown"
+    />
+  );
 }

@@ -33,10 +33,14 @@ export function MockBreakdown({ run: { session, answers } }: { run: SessionRun }
   const questions = session.questionIds.map(questionOf);
   const lineOf = (label: string, belongs: (question: Question) => boolean): AccuracyLine[] => {
     const own = questions.filter(belongs);
-    return own.length > 0 ? [{ label, attempts: own.length, correct: own.filter(({ id }) => answers[id]?.isCorrect).length }] : [];
+    return own.length > 0
+      ? [{ label, attempts: own.length, correct: own.filter(({ id }) => answers[id]?.isCorrect).length }]
+      : [];
   };
   const byEra = ERAS.flatMap((era) => lineOf(strings.nameOf(era), ({ eraId }) => eraId === era.id));
-  const byFormat = FORMATS.flatMap((format) => lineOf(strings.formats[format], (question) => question.format === format));
+  const byFormat = FORMATS.flatMap((format) =>
+    lineOf(strings.formats[format], (question) => question.format === format),
+  );
   return (
     <>
       <AccuracyCard title={strings.figures.byEra} lines={byEra} tone="green" />

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/FigureRow';
+import { Figure, figureLine } from '@/components/FigureRow';
 import { Heading, Text } from '@/components/Text';
 import { MOCK_MINUTES } from '@/domain/mock-test';
 import { FORMATS, type QuestionSummary } from '@/domain/question';
 import { strings } from '@/lib/strings';
-import { row, wrappingRow } from '@/theme';
+import { row } from '@/theme';
 
 export function MockOutline({ paper }: { paper: QuestionSummary[] }): ReactElement {
   return (
     <>
       <Card tone="purple">
-        <View style={wrappingRow}>
+        <View style={figureLine}>
           <Figure label={strings.figures.total} value={strings.questionCount(paper.length)} />
           <Figure label={strings.mock.limit} value={strings.mock.minutes(MOCK_MINUTES)} />
         </View>

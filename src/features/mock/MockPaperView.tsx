@@ -33,7 +33,8 @@ export function MockPaperView({ run, paper }: { run: SessionRun; paper: MockPape
   const submit = async (): Promise<void> => {
     const blanks = answered.filter((isAnswered) => !isAnswered).length;
     const { submitTitle: title, submitDetail, submit: confirm } = strings.mock;
-    if (blanks === 0 || (await ask({ title, detail: submitDetail(blanks), confirm, cancel: strings.quiz.keepGoing }))) store.end('completed');
+    if (blanks === 0 || (await ask({ title, detail: submitDetail(blanks), confirm, cancel: strings.quiz.keepGoing })))
+      store.end('completed');
   };
 
   return (
@@ -63,7 +64,14 @@ export function MockPaperView({ run, paper }: { run: SessionRun; paper: MockPape
           </View>
         ) : (
           <View key="question" style={wrappingRow}>
-            <Button isSmall grows tone="neutral" label={strings.mock.previous} disabled={index === 0} onPress={() => show(index - 1)} />
+            <Button
+              isSmall
+              grows
+              tone="neutral"
+              label={strings.mock.previous}
+              disabled={index === 0}
+              onPress={() => show(index - 1)}
+            />
             <Button isSmall grows tone="neutral" label={strings.mock.overview} onPress={() => setIsOverview(true)} />
             <Button isSmall grows label={strings.quiz.next} onPress={() => show(index + 1)} />
           </View>

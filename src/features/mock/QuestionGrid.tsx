@@ -34,7 +34,14 @@ export function QuestionGrid({ answered, onSelect }: QuestionGridProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  cell: { minWidth: '17%', flexGrow: 1, maxWidth: '22%', alignItems: 'center', justifyContent: 'center', padding: space.xs, borderRadius: radius.md },
+  cell: {
+    flexBasis: '17%',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.xs,
+    borderRadius: radius.md,
+  },
   answered: { backgroundColor: tones.blue.fill },
   blank: { borderStyle: 'dashed', borderColor: colors.edge },
 });

@@ -13,7 +13,10 @@ const shadeOf = (answers: number): string | undefined => SHADES[[1, 10, 30].filt
 
 export function ActivityGrid({ weeks }: { weeks: number[][] }): ReactElement {
   const days = weeks.flat().filter((answers) => answers > 0);
-  const summary = strings.home.activitySummary(days.length, days.reduce((sum, answers) => sum + answers, 0));
+  const summary = strings.home.activitySummary(
+    days.length,
+    days.reduce((sum, answers) => sum + answers, 0),
+  );
   return (
     <Card>
       <View style={styles.title}>

@@ -21,11 +21,14 @@ function greetingOf({ hasAnswered, answersToday, streak }: BannerProps): string 
 
 export function Banner(props: BannerProps): ReactElement {
   return (
-    <LinearGradient colors={[colors.greenLight, tones.green.fill]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.banner}>
+    <LinearGradient
+      colors={[colors.greenLight, tones.green.fill]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.banner}
+    >
       <Haniwa size={56} isCheering={props.answersToday > 0} />
-      <Text bold size="prompt">
-        {greetingOf(props)}
-      </Text>
+      <Text bold>{greetingOf(props)}</Text>
     </LinearGradient>
   );
 }

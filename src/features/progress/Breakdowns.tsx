@@ -10,11 +10,17 @@ import { strings } from '@/lib/strings';
 export function Breakdowns({ stats }: { stats: Stats }): ReactElement {
   const byFormat = FORMATS.map((format) => ({
     label: strings.formats[format],
-    ...figuresOf(ALL_QUESTIONS.filter((question) => question.format === format), stats),
+    ...figuresOf(
+      ALL_QUESTIONS.filter((question) => question.format === format),
+      stats,
+    ),
   }));
   const byTopic = TOPICS.map((topic) => ({
     label: strings.topics[topic],
-    ...figuresOf(ALL_QUESTIONS.filter((question) => question.topic === topic), stats),
+    ...figuresOf(
+      ALL_QUESTIONS.filter((question) => question.topic === topic),
+      stats,
+    ),
   }));
   return (
     <>

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Caption, Text } from '@/components/Text';
+import { useTileBasis } from '@/components/use-tile-basis';
 import type { Figures } from '@/domain/figures';
 import { formatCount, formatFraction, formatPercent, strings } from '@/lib/strings';
 import { type Tone, row, space, tones } from '@/theme';
@@ -20,7 +21,7 @@ interface FigureCardProps {
 
 function FigureCard({ name, icon, tone, value, note, children }: FigureCardProps): ReactElement {
   return (
-    <Card accessible style={[styles.card, { borderBottomColor: tones[tone].fill }]}>
+    <Card accessible style={[styles.card, useTileBasis(), { borderBottomColor: tones[tone].fill }]}>
       <View style={styles.label}>
         <Icon name={icon} size={18} color={tones[tone].edge} />
         <Caption bold>{strings.figures[name]}</Caption>
@@ -36,10 +37,22 @@ function FigureCard({ name, icon, tone, value, note, children }: FigureCardProps
   );
 }
 
-export function FigureCards({ figures: { total, studied, attempts, correct }, streak }: { figures: Figures; streak: number }): ReactElement {
+export function FigureCards({
+  figures: { total, studied, attempts, correct },
+  streak,
+}: {
+  figures: Figures;
+  streak: number;
+}): ReactElement {
   return (
     <View style={styles.grid}>
-      <FigureCard name="answered" icon="pencil" tone="blue" value={formatCount(studied)} note={strings.home.questionsUnit(studied)} />
+      <FigureCard
+        name="answered"
+        icon="pencil"
+        tone="blue"
+        value={formatCount(studied)}
+        note={strings.home.questionsUnit(studied)}
+      />
       <FigureCard
         name="accuracy"
         icon="checkmark-circle"
@@ -47,7 +60,13 @@ export function FigureCards({ figures: { total, studied, attempts, correct }, st
         value={formatPercent(correct, attempts)}
         note={attempts > 0 ? strings.figures.rightOf(correct, attempts) : undefined}
       />
-      <FigureCard name="streak" icon="flame" tone="amber" value={formatCount(streak)} note={strings.home.daysUnit(streak)} />
+      <FigureCard
+        name="streak"
+        icon="flame"
+        tone="amber"
+        value={formatCount(streak)}
+        note={strings.home.daysUnit(streak)}
+      />
       <FigureCard name="progress" icon="flag" tone="green" value={formatFraction(studied, total)}>
         <ProgressBar label={strings.figures.progress} part={studied} whole={total} />
       </FigureCard>
@@ -57,7 +76,7 @@ export function FigureCards({ figures: { total, studied, attempts, correct }, st
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: 2 },
+  card: { flexGrow: 1, gap: 2 },
   label: { ...row, gap: space.xs },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
 });

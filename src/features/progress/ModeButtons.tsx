@@ -6,6 +6,7 @@ import { PressableCard } from '@/components/Card';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useLauncher } from '@/components/use-launcher';
+import { useTileBasis } from '@/components/use-tile-basis';
 import type { Mode } from '@/domain/attempt';
 import type { StackNavigation } from '@/lib/routes';
 import { formatCount, strings } from '@/lib/strings';
@@ -13,9 +14,17 @@ import { row, space } from '@/theme';
 
 import { ModeIcon } from './ModeIcon';
 
-function ModeButton({ mode, onPress, children }: { mode: Mode; onPress: () => void; children?: ReactNode }): ReactElement {
+function ModeButton({
+  mode,
+  onPress,
+  children,
+}: {
+  mode: Mode;
+  onPress: () => void;
+  children?: ReactNode;
+}): ReactElement {
   return (
-    <PressableCard onPress={onPress} style={[styles.button, mode === 'today' && styles.wide]}>
+    <PressableCard onPress={onPress} style={[styles.button, useTileBasis(), mode === 'today' && styles.wide]}>
       <ModeIcon mode={mode} />
       <Text bold size="small" style={styles.label}>
         {mode === 'era' ? strings.tabs.Eras : strings.modes[mode]}
@@ -45,7 +54,7 @@ export function ModeButtons({ isDailyDone, weak }: { isDailyDone: boolean; weak:
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { ...row, flexGrow: 1, minWidth: '47%', maxWidth: '100%', padding: space.sm },
-  wide: { width: '100%' },
-  label: { flexGrow: 1 },
+  button: { ...row, flexGrow: 1, padding: space.sm },
+  wide: { flexBasis: '100%' },
+  label: { flex: 1 },
 });

@@ -6,9 +6,25 @@ import { strings } from '@/lib/strings';
 import { radius, space, tones } from '@/theme';
 
 export function StreakPill({ streak }: { streak: number }): ReactElement {
-  return <Pill accessible role="img" aria-label={strings.home.streakLabel(streak)} tone="amber" icon="flame" label={String(streak)} style={styles.pill} />;
+  return (
+    <Pill
+      accessible
+      role="img"
+      aria-label={strings.home.streakLabel(streak)}
+      tone="amber"
+      icon="flame"
+      label={String(streak)}
+      style={styles.pill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
-  pill: { paddingHorizontal: space.md, paddingVertical: space.xs, borderWidth: 2, borderColor: tones.amber.fill, borderRadius: radius.round },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderWidth: 2,
+    borderColor: tones.amber.fill,
+    borderRadius: radius.round,
+  },
 });

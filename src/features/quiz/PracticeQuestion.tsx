@@ -25,7 +25,13 @@ interface PracticeQuestionProps {
 }
 
 /** One question, from its prompt to its feedback. Key it by the question. */
-export function PracticeQuestion({ question, sessionId, answer, onAnswer, onNext }: PracticeQuestionProps): ReactElement {
+export function PracticeQuestion({
+  question,
+  sessionId,
+  answer,
+  onAnswer,
+  onNext,
+}: PracticeQuestionProps): ReactElement {
   const isOrder = question.format === 'order';
   const [entry, setEntry] = useState(() => (isOrder ? displayOrderOf(question, sessionId).join(',') : ''));
   const [problem, setProblem] = useState<EntryProblem>();
@@ -66,7 +72,9 @@ export function PracticeQuestion({ question, sessionId, answer, onAnswer, onNext
       {!answer && !isOnePress(question.format) && (
         <Footer>
           <View style={wrappingRow}>
-            {!isOrder && <Button grows tone="neutral" label={strings.quiz.dontKnow} onPress={() => onAnswer(DONT_KNOW)} />}
+            {!isOrder && (
+              <Button grows tone="neutral" label={strings.quiz.dontKnow} onPress={() => onAnswer(DONT_KNOW)} />
+            )}
             <Button grows label={isOrder ? strings.quiz.confirmOrder : strings.quiz.submit} onPress={submit} />
           </View>
         </Footer>

@@ -30,10 +30,21 @@ export function ResultActions({ run }: { run: SessionRun }): ReactElement {
   return (
     <Footer>
       {wrongIds.length > 0 && (
-        <Button isSmall tone={nextSet ? 'neutral' : 'green'} label={strings.result.retry} onPress={() => start({ mode: 'review', questionIds: wrongIds })} />
+        <Button
+          isSmall
+          tone={nextSet ? 'neutral' : 'green'}
+          label={strings.result.retry}
+          onPress={() => start({ mode: 'review', questionIds: wrongIds })}
+        />
       )}
       <View style={wrappingRow}>
-        <Button isSmall grows tone="neutral" label={strings.result.home} onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
+        <Button
+          isSmall
+          grows
+          tone="neutral"
+          label={strings.result.home}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+        />
         {nextSet && <Button isSmall grows label={strings.result.nextSet} onPress={() => start(nextSet)} />}
       </View>
     </Footer>

@@ -14,7 +14,13 @@ function Mark({ answer }: { answer?: SessionAnswer }): ReactElement {
 }
 
 /** Every question of a session with its mark, under `children`. */
-export function ResultList({ run: { session, answers }, children }: { run: SessionRun; children: ReactNode }): ReactElement {
+export function ResultList({
+  run: { session, answers },
+  children,
+}: {
+  run: SessionRun;
+  children: ReactNode;
+}): ReactElement {
   const openingOf = useOpenRows();
   return (
     <List

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Figure } from '@/components/FigureRow';
+import { Figure, figureLine } from '@/components/FigureRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Heading } from '@/components/Text';
 import { figuresBefore, figuresOf } from '@/domain/figures';
@@ -10,19 +10,25 @@ import type { Stats } from '@/domain/question-stat';
 import type { SessionRun } from '@/domain/session';
 import { eraOf, questionsIn } from '@/lib/bank/catalog';
 import { formatCount, formatFraction, formatPercent, strings } from '@/lib/strings';
-import { wrappingRow } from '@/theme';
 
 /** What an era set did to its era's figures, or a review to the weak list. */
-export function SetOutcome({ run: { session, answers }, stats }: { run: SessionRun; stats: Stats }): ReactElement | null {
+export function SetOutcome({
+  run: { session, answers },
+  stats,
+}: {
+  run: SessionRun;
+  stats: Stats;
+}): ReactElement | null {
   const era = eraOf(session.eraId);
   const after = figuresOf(questionsIn(session.eraId), stats);
   const given = session.questionIds.flatMap((id) => answers[id] ?? []);
   if (session.mode === 'review') {
-    const countOf = (effect: string): string => formatCount(given.filter(({ weakEffect }) => weakEffect === effect).length);
+    const countOf = (effect: string): string =>
+      formatCount(given.filter(({ weakEffect }) => weakEffect === effect).length);
     return (
       <Card>
         {era && <Heading>{strings.nameOf(era)}</Heading>}
-        <View style={wrappingRow}>
+        <View style={figureLine}>
           <Figure label={strings.result.cleared} value={countOf('cleared')} testID="cleared" />
           <Figure label={strings.result.halfway} value={countOf('oneOfTwo')} />
           <Figure label={strings.result.left} value={formatCount(after.weak)} testID="left" />
@@ -35,7 +41,7 @@ export function SetOutcome({ run: { session, answers }, stats }: { run: SessionR
   return (
     <Card>
       <Heading>{strings.nameOf(era)}</Heading>
-      <View style={wrappingRow}>
+      <View style={figureLine}>
         <Figure
           label={strings.figures.studied}
           value={`${formatCount(before.studied)} → ${formatCount(after.studied)}`}

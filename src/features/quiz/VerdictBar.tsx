@@ -13,7 +13,13 @@ import { moveFocus } from '@/lib/keyboard';
 import { strings } from '@/lib/strings';
 import { row, space, tones, wrappingRow } from '@/theme';
 
-export function VerdictBar({ answer: { isCorrect, weakEffect }, onNext }: { answer: SessionAnswer; onNext: () => void }): ReactElement {
+export function VerdictBar({
+  answer: { isCorrect, weakEffect },
+  onNext,
+}: {
+  answer: SessionAnswer;
+  onNext: () => void;
+}): ReactElement {
   const next = useRef<View>(null);
   const tone = isCorrect ? 'green' : 'red';
   const verdict = isCorrect ? strings.feedback.correct : strings.feedback.incorrect;

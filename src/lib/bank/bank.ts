@@ -14,7 +14,12 @@ type Bank = ReadonlyMap<string, Question>;
 export function checkBank(json: string): Bank | null {
   try {
     erasSchema.parse(ERA_LIST);
-    const questions = new Map(z.array(questionSchema).parse(JSON.parse(json)).map((question) => [question.id, question]));
+    const questions = new Map(
+      z
+        .array(questionSchema)
+        .parse(JSON.parse(json))
+        .map((question) => [question.id, question]),
+    );
     return ALL_QUESTIONS.every(({ id }) => questions.has(id)) ? questions : null;
   } catch {
     return null;

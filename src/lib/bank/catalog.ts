@@ -9,11 +9,16 @@ export type CatalogEra = Omit<Era, 'units'> & { units: CatalogUnit[]; questions:
 
 /** The eras in time order, with what the bank holds for each. It needs none of the questions' text. */
 export const ERAS: CatalogEra[] = ERA_LIST.map((era) => {
-  const units = era.units.map((unit) => ({ ...unit, questions: decodeSummaries(UNIT_CODES[unit.id] ?? '', era.id, unit.id) }));
+  const units = era.units.map((unit) => ({
+    ...unit,
+    questions: decodeSummaries(UNIT_CODES[unit.id] ?? '', era.id, unit.id),
+  }));
   return { ...era, units, questions: ([] as QuestionSummary[]).concat(...units.map(({ questions }) => questions)) };
 }).sort((a, b) => a.sortIndex - b.sortIndex);
 
-export const ALL_QUESTIONS: QuestionSummary[] = ([] as QuestionSummary[]).concat(...ERAS.map(({ questions }) => questions));
+export const ALL_QUESTIONS: QuestionSummary[] = ([] as QuestionSummary[]).concat(
+  ...ERAS.map(({ questions }) => questions),
+);
 
 export function eraOf(eraId: string | null | undefined): CatalogEra | undefined {
   return ERAS.find(({ id }) => id === eraId);

@@ -4,7 +4,9 @@ const CODE_LENGTH = 6;
 
 /** Six digits a question (serial, format, topic, level) keep the index small enough to load before Home. */
 export function encodeSummaries(questions: QuestionSummary[]): string {
-  return questions.map(({ id, format, topic, level }) => `${id.slice(-3)}${FORMATS.indexOf(format)}${TOPICS.indexOf(topic)}${level}`).join('');
+  return questions
+    .map(({ id, format, topic, level }) => `${id.slice(-3)}${FORMATS.indexOf(format)}${TOPICS.indexOf(topic)}${level}`)
+    .join('');
 }
 
 export function decodeSummaries(code: string, eraId: string, unitId: string): QuestionSummary[] {

@@ -15,7 +15,11 @@ import { Slot } from './slot';
 
 const ENTRIES_BETWEEN_CHECKPOINTS = 200;
 
-const sessionPage: PageFormat<PastSession> = { schema: z.array(pastSessionSchema), encode: (sessions) => sessions, mostBytes: 4000 };
+const sessionPage: PageFormat<PastSession> = {
+  schema: z.array(pastSessionSchema),
+  encode: (sessions) => sessions,
+  mostBytes: 4000,
+};
 
 export interface StoredRecords {
   tally: Tally;
@@ -96,7 +100,8 @@ export class Archive {
     await queue.betweenWrites(async () => {
       await directory.startGeneration();
       queue.keepOnly('settings');
-      for (const part of [this.openSession, this.dailySets, this.checkpoint, this.history, this.sessions, this.mocks]) part.turnPage();
+      for (const part of [this.openSession, this.dailySets, this.checkpoint, this.history, this.sessions, this.mocks])
+        part.turnPage();
       this.uncoveredEntries = 0;
       onReset();
     });
@@ -114,7 +119,11 @@ export class Archive {
   }
 
   /** Counts what came after the checkpoint into `tally`, and gives the open session's answers. */
-  private async replay(tally: Tally, coveredPage: number, session: Session | null): Promise<Record<string, SessionAnswer>> {
+  private async replay(
+    tally: Tally,
+    coveredPage: number,
+    session: Session | null,
+  ): Promise<Record<string, SessionAnswer>> {
     const answers: Record<string, SessionAnswer> = {};
     const mockAnswers = new Set<string>();
     await this.history.readAfter(coveredPage, (entries) => {

@@ -38,7 +38,15 @@ export function tallyOf({ stats, studyDays, dailyAnswers }: Checkpoint): Tally {
     stats: new Map(
       stats.map(([id, attempts, correct, lastCorrect, reviewStreak, isWeak, lastAnsweredAt]) => [
         id,
-        { attempts, correct, lastCorrect: lastCorrect === 1, missCount: attempts - correct, reviewStreak, isWeak: isWeak === 1, lastAnsweredAt },
+        {
+          attempts,
+          correct,
+          lastCorrect: lastCorrect === 1,
+          missCount: attempts - correct,
+          reviewStreak,
+          isWeak: isWeak === 1,
+          lastAnsweredAt,
+        },
       ]),
     ),
     studyDays: new Map(studyDays),

@@ -52,4 +52,8 @@ function decode(page: Page): HistoryEntry[] {
   );
 }
 
-export const historyPage: PageFormat<HistoryEntry> = { schema: z.pipe(pageSchema, z.transform(decode)), encode, mostBytes: 8000 };
+export const historyPage: PageFormat<HistoryEntry> = {
+  schema: z.pipe(pageSchema, z.transform(decode)),
+  encode,
+  mostBytes: 8000,
+};

@@ -50,7 +50,9 @@ export class KeyDirectory {
   /** The pages of a kind that were there at launch, in order. */
   pagesOf(kind: Kind): StoredKey[] {
     const generation = this.generationOf(kind);
-    return this.stored.filter((key) => key.kind === kind && key.generation === generation).sort((a, b) => a.page - b.page);
+    return this.stored
+      .filter((key) => key.kind === kind && key.generation === generation)
+      .sort((a, b) => a.page - b.page);
   }
 
   lastPageOf(kind: Kind): number {
@@ -95,7 +97,8 @@ export class KeyDirectory {
   async removeLeftovers(): Promise<void> {
     if (this.generation === 0) return;
     for (const { key, version, generation, kind } of (await this.store.keys()).flatMap(parseKey)) {
-      if (version === FORMAT_VERSION && kind !== 'settings' && generation < this.generation) await this.store.remove(key);
+      if (version === FORMAT_VERSION && kind !== 'settings' && generation < this.generation)
+        await this.store.remove(key);
     }
   }
 

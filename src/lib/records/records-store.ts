@@ -60,7 +60,12 @@ export function openRunOf({ run }: RecordsState): SessionRun | null {
 
 /** The learner's records. A change shows at once, and is written behind it. */
 export class RecordsStore {
-  private state: RecordsState = { ...noProgress(), settings: DEFAULT_SETTINGS, isSaveFailing: false, hasNewerData: false };
+  private state: RecordsState = {
+    ...noProgress(),
+    settings: DEFAULT_SETTINGS,
+    isSaveFailing: false,
+    hasNewerData: false,
+  };
   private readonly listeners = new Set<() => void>();
   private readonly archive: Archive;
 
@@ -79,7 +84,11 @@ export class RecordsStore {
       questionIds: holder.questionIds.filter((id) => bankIds.has(id)),
     });
     const run = session && { session: inBank(session), answers };
-    store.update({ ...stored, run, dailySets: dailySets.map(inBank).filter(({ questionIds }) => questionIds.length > 0) });
+    store.update({
+      ...stored,
+      run,
+      dailySets: dailySets.map(inBank).filter(({ questionIds }) => questionIds.length > 0),
+    });
     if (run && run.session.endedAt !== null) store.close(run, run.session.endedAt);
     else if (run && nextQuestionIdOf(run) === undefined) store.end('completed');
     store.followClock();
@@ -117,7 +126,12 @@ export class RecordsStore {
   answer(question: Question, givenAnswer: string): void {
     const run = openRunOf(this.state);
     if (!run?.session.questionIds.includes(question.id)) return;
-    const graded = { questionId: question.id, givenAnswer, isCorrect: isCorrect(question, givenAnswer), answeredAt: this.environment.now() };
+    const graded = {
+      questionId: question.id,
+      givenAnswer,
+      isCorrect: isCorrect(question, givenAnswer),
+      answeredAt: this.environment.now(),
+    };
     if (nextQuestionIdOf(this.record(run, [graded])) === undefined) this.end('completed');
   }
 

@@ -47,17 +47,20 @@ export const en = {
     eraStep: (left: number): string => `${counted(left, 'question')} you have not tried yet.`,
     mockStep: 'You have studied every question. Test yourself.',
     resumeTitle: 'Resume where you left off?',
-    resumeDetail: (mode: string, answered: number, total: number): string => `${mode}: ${n(answered)} of ${n(total)} answered`,
+    resumeDetail: (mode: string, answered: number, total: number): string =>
+      `${mode}: ${n(answered)} of ${n(total)} answered`,
     resume: 'Resume',
     discard: 'End session',
     timeUp: 'Time ran out, and your mock test was submitted',
     seeResult: 'See result',
     activity: 'Last 12 weeks',
-    activitySummary: (days: number, answers: number): string => `${counted(days, 'day')} of study, ${counted(answers, 'answer')}`,
+    activitySummary: (days: number, answers: number): string =>
+      `${counted(days, 'day')} of study, ${counted(answers, 'answer')}`,
     weekdays: ['S', 'M', 'T', 'W', 'T', 'F', 'S'],
     less: 'Less',
     more: 'More',
-    futureDates: "Some records are dated in the future, so your streak cannot grow. If this device's date is right, move them to today. Nothing is deleted.",
+    futureDates:
+      "Some records are dated in the future, so your streak cannot grow. If this device's date is right, move them to today. Nothing is deleted.",
     moveDates: 'Move them to today',
   },
   eras: {
@@ -150,12 +153,14 @@ export const en = {
     limit: 'Time limit',
     minutes: (minutes: number): string => `${minutes} minutes`,
     mix: 'Format mix',
-    rules: 'You see no marks until the end, and can change answers until you submit. The clock keeps running if you leave the app.',
+    rules:
+      'You see no marks until the end, and can change answers until you submit. The clock keeps running if you leave the app.',
     start: 'Start test',
     timeLeft: (time: string): string => `Time left ${time}`,
     previous: 'Previous',
     overview: 'List / submit',
-    cell: (position: number, isAnswered: boolean): string => `Question ${position}, ${isAnswered ? 'answered' : 'blank'}`,
+    cell: (position: number, isAnswered: boolean): string =>
+      `Question ${position}, ${isAnswered ? 'answered' : 'blank'}`,
     blanks: (count: number): string => `${count} blank`,
     submit: 'Submit test',
     submitTitle: 'Submit with blanks?',
@@ -174,7 +179,8 @@ export const en = {
     resetDetail: 'Your answers, sessions and streak are deleted. Settings are kept. This cannot be undone.',
     resetConfirm: 'Reset',
     resetFailed: 'The reset could not be saved, so nothing was deleted. Free some storage and try again.',
-    about: 'Your records stay on this device. The questions were written by an AI model; where one differs from your textbook, trust the textbook.',
+    about:
+      'Your records stay on this device. The questions were written by an AI model; where one differs from your textbook, trust the textbook.',
   },
   trouble: {
     damagedBank: 'Question data is damaged — please reinstall',

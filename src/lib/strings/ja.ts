@@ -31,10 +31,10 @@ export const ja: Strings = {
     byEra: '時代ごとの正答率',
   },
   home: {
-    firstHint: '最初の1問に答えて、記録を始めよう',
-    keepStreak: '今日も1問解いて、連続記録をのばそう',
-    newStreak: '1問解いて、また記録を始めよう',
-    answeredToday: (count) => `今日は${n(count)}問解いたよ。その調子！`,
+    firstHint: '最初の1問に答えて、\n記録を始めよう',
+    keepStreak: '今日も1問解いて、\n連続記録をのばそう',
+    newStreak: '1問解いて、\nまた記録を始めよう',
+    answeredToday: (count) => `今日は${n(count)}問解いたよ。\nその調子！`,
     questionsUnit: () => '問',
     daysUnit: () => '日',
     streakLabel: (days) => `連続学習 ${n(days)}日`,
@@ -46,7 +46,7 @@ export const ja: Strings = {
     eraStep: (left) => `まだ解いていない問題が${n(left)}問。`,
     mockStep: '全問を学習したよ。実力をためそう。',
     resumeTitle: '続きから再開する？',
-    resumeDetail: (mode, answered, total) => `${mode}：${n(total)}問中${n(answered)}問まで解答`,
+    resumeDetail: (mode, answered, total) => `${mode}：${n(total)}問中${n(answered)}問解答済み`,
     resume: '再開する',
     discard: '終了する',
     timeUp: '時間切れのため、模擬テストを提出しました',
@@ -56,7 +56,8 @@ export const ja: Strings = {
     weekdays: ['日', '月', '火', '水', '木', '金', '土'],
     less: '少',
     more: '多',
-    futureDates: '未来の日付の記録があるため、連続学習の日数が増えません。この端末の日付が正しければ、今日の記録に直せます。記録は消えません。',
+    futureDates:
+      '未来の日付の記録があるため、連続学習の日数が増えません。この端末の日付が正しければ、今日の記録に直せます。記録は消えません。',
     moveDates: '今日の記録に直す',
   },
   eras: {
@@ -173,7 +174,8 @@ export const ja: Strings = {
     resetDetail: '解答、テストの得点、連続学習の記録が消えます。設定は残ります。元にはもどせません。',
     resetConfirm: '消す',
     resetFailed: '保存できなかったため、記録は消していません。空き容量を増やして、もう一度ためしてください。',
-    about: '記録はこの端末の中だけに保存されます。問題はAIが作成しました。教科書とちがうときは、教科書を優先してください。',
+    about:
+      '記録はこの端末の中だけに保存されます。問題はAIが作成しました。教科書とちがうときは、教科書を優先してください。',
   },
   trouble: {
     damagedBank: '問題データがこわれています。アプリを入れ直してください',

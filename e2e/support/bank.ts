@@ -1,0 +1,26 @@
+import { withoutReadings } from '@/domain/readings';
+
+import { readBank } from '../../scripts/bank/read-bank';
+
+export const { questions, eras } = readBank();
+
+export const byId = new Map(questions.map((question) => [question.id, question]));
+export const plain = withoutReadings;
+
+export function find(format, isWanted = (_question) => true) {
+  const question = questions.find((candidate) => candidate.format === format && isWanted(candidate));
+  if (!question) throw new Error(`The bank has no such ${format} question`);
+  return question;
+}
+
+export function longest(format, textOf) {
+  return questions
+    .filter((question) => question.format === format)
+    .sort((a, b) => plain(textOf(b)).length - plain(textOf(a)).length)[0];
+}
+
+export const himiko = find('typed', ({ answer }) => answer === '卑弥呼');
+export const bce221 = find('year', ({ answer }) => answer === '-221');
+export const oneOfEach = ['choice4', 'truefalse', 'typed', 'order', 'year'].map((format) =>
+  find(format, ({ eraId }) => eraId === 'kamakura'),
+);
