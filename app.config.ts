@@ -1,4 +1,4 @@
-import { withGradleProperties } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withDangerousMod, withGradleProperties } from 'expo/config-plugins';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
@@ -23,7 +23,6 @@ const config: ExpoConfig = {
     // Android's own backup would copy the records to a cloud account.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mascot.png', backgroundColor: '#58CC02' },
-    // The debug build's own manifest asks for what it needs to reach the development server.
     blockedPermissions: ['INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -36,10 +35,23 @@ const config: ExpoConfig = {
 };
 
 // Android's default of 6 MB holds about 60,000 answers.
-export default withGradleProperties(config, (gradle) => {
-  gradle.modResults = [
-    ...gradle.modResults.filter((item) => item.type !== 'property' || item.key !== STORAGE_SIZE.key),
-    STORAGE_SIZE,
-  ];
-  return gradle;
-});
+const withLargerStorage: ConfigPlugin = (base) =>
+  withGradleProperties(base, (gradle) => {
+    const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== STORAGE_SIZE.key);
+    return { ...gradle, modResults: [...others, STORAGE_SIZE] };
+  });
+
+// A debug build loads its script from the development server. Its manifest outranks the main one.
+const withNetworkInDebug: ConfigPlugin = (base) =>
+  withDangerousMod(base, [
+    'android',
+    async (android) => {
+      const file = `${android.modRequest.platformProjectRoot}/app/src/debug/AndroidManifest.xml`;
+      const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(file);
+      AndroidConfig.Permissions.ensurePermission(manifest, 'android.permission.INTERNET');
+      await AndroidConfig.Manifest.writeAndroidManifestAsync(file, manifest);
+      return android;
+    },
+  ]);
+
+export default withNetworkInDebug(withLargerStorage(config));

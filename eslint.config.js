@@ -17,7 +17,7 @@ const zones = [
 
 // Libraries' type files can widen `lib`, so the type check alone would let these through.
 const NOT_IN_HERMES = [
-  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|toArray)$/]',
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|toArray)$/][object.name!="z"]',
   'CallExpression[callee.property.name=/^(map|filter|find|flatMap|reduce|forEach|some|every|take|drop)$/][callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.callee.object.name!="Object"]',
   'Identifier[name="Iterator"]',
   'Literal[regex.flags=/v/]',

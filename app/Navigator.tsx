@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { StackRoutes } from '@/lib/routes';
@@ -11,8 +12,8 @@ import { Tabs } from './Tabs';
 import { later } from './later';
 import { useBrowserBack } from './use-browser-back';
 
-// On the web this takes the tabs that are not shown out of the page, and so out of the keyboard's way.
-enableScreens();
+// This takes the tabs that are not shown out of the page, and so out of the keyboard's way.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };

@@ -1,5 +1,5 @@
 // With SCREENSHOTS set to a folder, this also saves a picture of every screen there.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './support/learner';
 import { setTextScale, tour } from './support/tour';

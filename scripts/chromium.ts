@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const onPath = (process.env.PATH ?? '').split(path.delimiter).map((folder) => path.join(folder, 'chromium'));
+const onPath: string[] = String(process.env.PATH)
+  .split(path.delimiter)
+  .map((folder) => path.join(folder, 'chromium'));
 
 /** CHROMIUM_PATH, or `chromium` on the PATH, or else the browser that Playwright installed. */
 export const CHROMIUM: LaunchOptions = {

@@ -1,11 +1,13 @@
 import { rightAnswerOf } from '@/domain/grading';
+import type { Question } from '@/domain/question';
 import { sample, seededRandom } from '@/domain/random';
 import { RecordsStore } from '@/lib/records/records-store';
+import type { KeyValueStore } from '@/lib/storage/key-value-store';
 
 import { MemoryStore } from './memory-store';
 
-export function wrongAnswerOf(question) {
-  const wrong = {
+export function wrongAnswerOf(question: Question): string {
+  const wrong: Record<string, string> = {
     choice4: String((Number(question.answer) + 1) % 4),
     truefalse: question.answer === 'o' ? 'x' : 'o',
     typed: 'ちがう答え',
@@ -15,15 +17,15 @@ export function wrongAnswerOf(question) {
 }
 
 /** A store on a clock that the caller sets, with ids as long as real ones. */
-export function openStore(storage, questions, clock) {
+export function openStore(storage: KeyValueStore, questions: Question[], clock: { now: number; ids?: number }) {
   const newId = () => String((clock.ids = (clock.ids ?? 0) + 1)).padStart(36, '0');
   return RecordsStore.open({ storage, questions, now: () => clock.now, newId });
 }
 
 /** What storage holds after sets of ten, three a day up to `until`, made through the app's own store. */
 export async function studiedStorage(
-  questions,
-  answers,
+  questions: Question[],
+  answers: number,
   { until = Date.now(), rightShare = 0.7, inOrder = false } = {},
 ) {
   const random = seededRandom(`history ${answers}`);

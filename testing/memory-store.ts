@@ -1,3 +1,5 @@
+import type { KeyValueStore } from '@/lib/storage/key-value-store';
+
 const MEGABYTE = 1024 * 1024;
 /** Android reads a row through a window of this size, though it writes larger ones. */
 export const ANDROID_ROW_LIMIT = 2 * MEGABYTE;
@@ -5,15 +7,16 @@ export const ANDROID_DEFAULT_SIZE = 6 * MEGABYTE;
 /** What app.config.ts raises it to. */
 export const ANDROID_SIZE = 64 * MEGABYTE;
 
-export const bytesOf = (text) => Buffer.byteLength(text);
+export const bytesOf = (text: string): number => Buffer.byteLength(text);
 
 /** Storage in memory, with Android's limits. `before` may throw to make a call fail. */
-export class MemoryStore {
-  before = (_call, _key, _value) => {};
+export class MemoryStore implements KeyValueStore {
+  readonly values: Map<string, string>;
+  before = (_call: keyof KeyValueStore, _key?: string, _value?: string): void => {};
   usedBytes = 0;
 
   constructor(
-    entries = {},
+    entries: Record<string, string> = {},
     public capacity = ANDROID_SIZE,
   ) {
     this.values = new Map(Object.entries(entries));
@@ -29,14 +32,14 @@ export class MemoryStore {
     return [...this.values.keys()];
   }
 
-  async get(key) {
+  async get(key: string) {
     this.before('get', key);
     const value = this.values.get(key) ?? null;
     if (value && bytesOf(value) > ANDROID_ROW_LIMIT) throw new Error('Row too big to fit into CursorWindow');
     return value;
   }
 
-  async set(key, value) {
+  async set(key: string, value: string) {
     this.before('set', key, value);
     const used = this.usedBytes - this.sizeOf(key) + bytesOf(key + value);
     if (used > this.capacity) throw new Error('database or disk is full');
@@ -44,13 +47,13 @@ export class MemoryStore {
     this.usedBytes = used;
   }
 
-  async remove(key) {
+  async remove(key: string) {
     this.before('remove', key);
     this.usedBytes -= this.sizeOf(key);
     this.values.delete(key);
   }
 
-  sizeOf(key) {
+  sizeOf(key: string) {
     return this.values.has(key) ? bytesOf(key + this.values.get(key)) : 0;
   }
 }

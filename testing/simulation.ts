@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { rightAnswerOf } from '@/domain/grading';
 import { sample, seededRandom } from '@/domain/random';
@@ -68,7 +68,14 @@ export class Simulation {
     const questionIds = sample(POOL, mode === 'mock' ? 8 : 4, this.random).map(({ id }) => id);
     this.store.start({ mode, questionIds, dailyDate: mode === 'today' ? this.today() : null });
     const sessionId = this.store.getState().run.session.id;
-    this.open = { sessionId, mode, left: questionIds, drafts: [], startedAt: this.clock.now, timeLeft: 30 * MINUTE };
+    this.open = {
+      sessionId,
+      mode,
+      left: [...questionIds],
+      drafts: [],
+      startedAt: this.clock.now,
+      timeLeft: 30 * MINUTE,
+    };
   }
 
   answer(isCorrect) {

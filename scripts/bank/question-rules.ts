@@ -39,9 +39,9 @@ const promptHidesItsAnswer: QuestionRule = (question) => {
   const cause = 'the prompt holds its answer';
   switch (question.format) {
     case 'typed':
-      return [question.answer, ...question.acceptedAnswers]
+      return [...new Set([question.answer, ...question.acceptedAnswers].map(withoutReadings))]
         .filter(holds)
-        .map((name) => `${cause}: ${withoutReadings(name)}`);
+        .map((name) => `${cause}: ${name}`);
     case 'year':
       return when(new RegExp(`(?<!\\d)${Math.abs(Number(question.answer))}年`).test(prompt), cause);
     case 'choice4':

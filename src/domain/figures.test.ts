@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { recountStats, recountStreak, statsOf } from '../../testing/plain-model';
 import { BANK } from '../../testing/questions';

@@ -69,6 +69,8 @@ export class Archive {
     ]);
     const tally = checkpoint ? tallyOf(checkpoint) : emptyTally();
     const answers = await this.replay(tally, checkpoint?.lastPage ?? 0, session);
+    // A checkpoint that did not read may cover the last page, and would hide what was added to it.
+    if (this.shelf.hasMissedData) this.history.turnPage();
     this.tidy();
     const mockScores = [...mocks.values()].filter(({ state }) => state === 'completed');
     return { tally, session, answers, dailySets, mockScores, settings, hasNewerData: directory.hasNewerData };

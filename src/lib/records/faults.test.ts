@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { sample } from '@/domain/random';
 import { streakOf } from '@/domain/streak';
