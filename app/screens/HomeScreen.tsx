@@ -21,7 +21,7 @@ export function HomeScreen(): ReactElement {
   const isTimeUp = run?.session.state === 'completed' && run.session.mode === 'mock';
   return (
     <Screen>
-      <Header title={strings.appName}>
+      <Header title={strings.shortName}>
         <StreakPill streak={streak} />
       </Header>
       <Body>

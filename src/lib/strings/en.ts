@@ -7,6 +7,7 @@ const counted = (count: number, noun: string): string => `${n(count)} ${noun}${c
 export const en = {
   language: 'en',
   appName: 'History Exam Quiz',
+  shortName: 'History Quiz',
   nameOf: (named: { name: string; englishName: string }): string => named.englishName,
   year: (year: number): string => (year < 0 ? `BCE ${-year}` : String(year)),
   questionCount: (count: number): string => counted(count, 'question'),

@@ -6,6 +6,7 @@ import type { Strings } from './en';
 export const ja: Strings = {
   language: 'ja',
   appName: '高校入試 歴史クイズ',
+  shortName: '歴史クイズ',
   nameOf: ({ name }) => name,
   year: (year) => (year < 0 ? `紀元前${-year}年` : `${year}年`),
   questionCount: (count) => `${n(count)}問`,
@@ -74,7 +75,7 @@ export const ja: Strings = {
     toReview: (weak) => `苦手${n(weak)}問を復習する`,
   },
   review: {
-    empty: '復習する問題はありません。よくできました！',
+    empty: '復習する問題はありません。\nよくできました！',
     rule: 'ここで2回続けて正解すると、苦手から消えます。',
     start: '復習をはじめる',
     startEra: 'この時代を復習',
@@ -137,7 +138,7 @@ export const ja: Strings = {
     spoken: (score, total) => `${total}問中${score}問正解でした`,
     perfect: '全問正解！ すごい！',
     good: 'よくできました！',
-    keepAtIt: '解説を読んで、もう一度！',
+    keepAtIt: '解説を読んで、\nもう一度！',
     retry: 'まちがえた問題を解き直す',
     home: 'ホーム',
     nextSet: '次のセットへ',
