@@ -1,5 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
 
 import { App } from './app/App';
+import { startLaunch } from './app/launch';
 
-registerRootComponent(App);
+const launch = startLaunch();
+
+registerRootComponent(() => createElement(App, { launch }));

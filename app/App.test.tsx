@@ -13,6 +13,7 @@ import { ja } from '@/lib/strings/ja';
 import { openStore } from '../testing/history';
 import { BANK } from '../testing/questions';
 import { App } from './App';
+import { startLaunch } from './launch';
 
 const find = (format, isWanted = () => true) =>
   BANK.find((question) => question.format === format && isWanted(question));
@@ -30,7 +31,7 @@ async function study(questions, mode = 'random') {
   const store = await openStore(deviceStore, BANK, { now: Date.now() });
   store.start({ mode, questionIds: questions.map(({ id }) => id) });
   await store.flush();
-  render(<App />);
+  render(<App launch={startLaunch()} />);
   await press(ja.home.resume);
   await expectText('position', `1/${questions.length}`);
   return store.getState().run.session.id;
@@ -39,7 +40,7 @@ async function study(questions, mode = 'random') {
 beforeEach(() => AsyncStorage.clear());
 
 test('Home starts at zero, and the eras show their counts', async () => {
-  render(<App />);
+  render(<App launch={startLaunch()} />);
   await expectText('home-progress', '0/4,597');
   await expectText('home-accuracy', '—');
   await openTab('Eras');

@@ -2,7 +2,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icon-names';
 import { Text } from '@/components/Text';
 import { figuresOf } from '@/domain/figures';
 import { ALL_QUESTIONS } from '@/lib/bank/catalog';

@@ -12,7 +12,40 @@
     <link rel="icon" href="icon-192.png" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="preload" href="fonts/icons.ttf" as="font" crossorigin />
+    <!-- Starts the browser's lock and storage services while the script loads. -->
+    <script>
+      void (async () => [await navigator.locks.query(), localStorage.length])().catch(() => {});
+    </script>
     <style>
+      @font-face {
+        font-family: Rounded-Medium;
+        src: url(fonts/rounded-medium.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Rounded-ExtraBold;
+        src: url(fonts/rounded-extra-bold.ttf);
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Icons;
+        src: url(fonts/icons.ttf);
+        font-display: block;
+      }
+      .splash {
+        margin: auto;
+        text-align: center;
+        color: #1e1e28;
+        font:
+          16px Rounded-Medium,
+          sans-serif;
+      }
+      .splash div {
+        font:
+          32px Rounded-ExtraBold,
+          sans-serif;
+      }
       html,
       body,
       #root {
@@ -47,7 +80,12 @@
   </head>
   <body>
     <noscript>このアプリにはJavaScriptが必要です。 This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div class="splash" lang="ja">
+        高校入試
+        <div>歴史クイズ</div>
+      </div>
+    </div>
     <div id="announcer" class="spoken-only" role="status"></div>
   </body>
 </html>

@@ -6,8 +6,8 @@ export async function writeServiceWorker(site: string): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: site,
     globPatterns: ['**/*'],
-    // The defaults leave out the bank, for its size, and the icon font, for being under node_modules.
     globIgnores: ['sw.js', 'metadata.json'],
+    // The default would leave out the bank.
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     ignoreURLParametersMatching: [/.*/],
     swDest: path.join(site, 'sw.js'),

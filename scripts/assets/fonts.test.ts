@@ -6,7 +6,7 @@ import { BANK } from '../../testing/questions';
 import { shownTexts } from '../bank/question-rules';
 
 test('the bundled font has every character that a question shows, but those that the docs list', () => {
-  const font = openSync('src/generated/rounded-medium.ttf');
+  const font = openSync('public/fonts/rounded-medium.ttf');
   const characters = new Set(
     BANK.flatMap((question) => [...shownTexts(question), question.answer])
       .join('')

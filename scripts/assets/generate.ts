@@ -1,19 +1,21 @@
-// Writes src/generated/ from content/. Metro, Jest and the type check run it first.
+// Writes src/generated/ and public/fonts/ from content/. Metro and `npm test` run it first.
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { readBank } from '../bank/read-bank';
 import { bankModules } from './bank-modules';
 import { fontFiles } from './fonts';
+import { iconFiles } from './icons';
 import { slimZod } from './slim-zod';
 
-const FOLDER = 'src/generated';
+const CODE_FOLDER = 'src/generated';
+const FONT_FOLDER = 'public/fonts';
 
 async function generate(): Promise<void> {
   const bank = readBank();
-  mkdirSync(FOLDER, { recursive: true });
-  const files = { ...bankModules(bank), ...(await fontFiles(bank)), 'slim-zod.js': slimZod() };
+  for (const folder of [CODE_FOLDER, FONT_FOLDER]) mkdirSync(folder, { recursive: true });
+  const files = { ...bankModules(bank), ...(await fontFiles(bank)), ...(await iconFiles()), 'slim-zod.js': slimZod() };
   for (const [name, content] of Object.entries(files)) {
-    const file = `${FOLDER}/${name}`;
+    const file = `${name.endsWith('.ttf') ? FONT_FOLDER : CODE_FOLDER}/${name}`;
     // An untouched file keeps its place in Metro's cache.
     if (!existsSync(file) || !readFileSync(file).equals(Buffer.from(content))) writeFileSync(file, content);
   }

@@ -4,7 +4,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { TARGET_SIZE, colors, radius, row, space, tones } from '@/theme';
 
 import { PressableCard, type PressableCardProps } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-names';
 import { Text } from './Text';
 
 interface ButtonProps extends Omit<PressableCardProps, 'children'> {

@@ -1,10 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 
-import { colors } from '@/theme';
+import { ICON_GLYPHS } from '@/generated/icon-glyphs';
+import { FONT_NAMES, colors } from '@/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import type { IconName } from './icon-names';
 
 interface IconProps {
   name: IconName;
@@ -15,8 +15,13 @@ interface IconProps {
 /** Decoration only. Its box has its size before the icon font has loaded. */
 export function Icon({ name, size = 22, color = colors.text }: IconProps): ReactElement {
   return (
-    <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={color} />
-    </View>
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: FONT_NAMES.icons, fontSize: size, lineHeight: size, width: size, height: size, color }}
+    >
+      {ICON_GLYPHS[name]}
+    </Text>
   );
 }

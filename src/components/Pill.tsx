@@ -3,7 +3,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { type Tone, radius, row, space, tones } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from './icon-names';
 import { Text } from './Text';
 
 interface PillProps extends ViewProps {

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { SET_SIZE, idsOf, longestUnseenOf, unstudiedOf } from './draws';
+import { SET_SIZE, idsOf, longestUnseenOf, unstudiedOf, weakOf } from './draws';
 import type { LocalDate } from './local-date';
 import type { QuestionSummary } from './question';
 import type { Stats } from './question-stat';
@@ -14,14 +14,9 @@ export type DailySet = z.infer<typeof dailySetSchema>;
 
 export function drawDailySet(questions: readonly QuestionSummary[], stats: Stats, localDate: LocalDate): DailySet {
   const random = seededRandom(localDate);
-  const weak = sample(
-    questions.filter(({ id }) => stats.get(id)?.isWeak),
-    MOST_WEAK,
-    random,
-  );
+  const weak = sample(weakOf(questions, stats), MOST_WEAK, random);
   const picks = [...weak, ...sample(unstudiedOf(questions, stats), SET_SIZE - weak.length, random)];
-  const oldest =
-    picks.length < SET_SIZE ? longestUnseenOf(questions, stats).filter((question) => !weak.includes(question)) : [];
+  const oldest = longestUnseenOf(questions, stats, SET_SIZE).filter((question) => !weak.includes(question));
   return { localDate, questionIds: idsOf([...picks, ...oldest].slice(0, SET_SIZE)) };
 }
 

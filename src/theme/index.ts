@@ -29,7 +29,7 @@ export type Tone = keyof typeof tones;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
 
-export const FONT_NAMES = { regular: 'Rounded-Medium', bold: 'Rounded-ExtraBold' } as const;
+export const FONT_NAMES = { regular: 'Rounded-Medium', bold: 'Rounded-ExtraBold', icons: 'Icons' } as const;
 const FALLBACK = Platform.OS === 'web' ? ', sans-serif' : '';
 export const fonts = { regular: FONT_NAMES.regular + FALLBACK, bold: FONT_NAMES.bold + FALLBACK } as const;
 export const typeSizes = { caption: 12, small: 14, body: 16, prompt: 18, heading: 20, title: 24, display: 32 } as const;

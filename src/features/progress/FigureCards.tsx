@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icon-names';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Caption, Text } from '@/components/Text';
 import { useTileBasis } from '@/components/use-tile-basis';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/components/icon-names';
 import type { Mode } from '@/domain/attempt';
 import { type Tone, radius, space, tones } from '@/theme';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import { AccessibilityInfo, type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -35,6 +35,8 @@ export function PracticeQuestion({
   const isOrder = question.format === 'order';
   const [entry, setEntry] = useState(() => (isOrder ? displayOrderOf(question, sessionId).join(',') : ''));
   const [problem, setProblem] = useState<EntryProblem>();
+  // The verdict is painted first, and the longer feedback in the frame after it.
+  const explained = useDeferredValue(answer);
   const body = useRef<ScrollView>(null);
 
   const change = (next: string): void => {
@@ -60,13 +62,13 @@ export function PracticeQuestion({
         <QuestionView
           question={question}
           sessionId={sessionId}
-          entry={answer?.givenAnswer ?? entry}
+          entry={explained?.givenAnswer ?? entry}
           problem={problem}
-          isGraded={Boolean(answer)}
+          isGraded={Boolean(explained)}
           onChange={change}
           onSubmit={submit}
         />
-        {answer && <Feedback question={question} answer={answer} onPlaced={reveal} />}
+        {explained && <Feedback question={question} answer={explained} onPlaced={reveal} />}
       </Body>
       {answer && <VerdictBar answer={answer} onNext={onNext} />}
       {!answer && !isOnePress(question.format) && (

@@ -7,22 +7,9 @@ export type Kind = 'attempts' | 'sessions' | 'mocks' | 'open' | 'daily' | 'check
 /** Gives a key, and the same one each time. */
 export type KeyClaim = () => Promise<string>;
 
-interface StoredKey {
-  key: string;
-  version: number;
-  generation: number;
-  kind: string;
-  page: number;
-}
-
 // The version and the generation are in the key's name, where a damaged value cannot hide them.
-const KEY = /^history-quiz\/v(\d+)\/(\d+)\/(\w+)\/(\d+)$/;
+const KEY = new RegExp(`^history-quiz/v${FORMAT_VERSION}/(\\d+)/(\\w+)/(\\d+)$`);
 const KEY_OF_ANY_VERSION = /^history-quiz\/v(\d+)\//;
-
-function parseKey(key: string): StoredKey[] {
-  const [, version, generation, kind, page] = KEY.exec(key) ?? [];
-  return kind ? [{ key, version: Number(version), generation: Number(generation), kind, page: Number(page) }] : [];
-}
 
 const nameKey = (generation: number, kind: Kind, page: number): string =>
   `history-quiz/v${FORMAT_VERSION}/${generation}/${kind}/${page}`;
@@ -32,7 +19,8 @@ export class KeyDirectory {
   hasNewerData = false;
   private isListed = false;
   private generation = 0;
-  private stored: StoredKey[] = [];
+  /** The page numbers that were there at launch, by `<generation>/<kind>`. */
+  private listedPages = new Map<string, number[]>();
   private lastPages = new Map<Kind, number>();
 
   constructor(private readonly store: KeyValueStore) {}
@@ -40,23 +28,30 @@ export class KeyDirectory {
   /** Rejects until the keys have been listed once. No key is safe to write before that. */
   async list(): Promise<void> {
     if (this.isListed) return;
-    const keys = await this.store.keys();
-    this.hasNewerData = keys.some((key) => Number(KEY_OF_ANY_VERSION.exec(key)?.[1]) > FORMAT_VERSION);
-    this.stored = keys.flatMap(parseKey).filter(({ version }) => version === FORMAT_VERSION);
-    this.generation = this.stored.reduce((newest, { generation }) => Math.max(newest, generation), 0);
+    for (const key of await this.store.keys()) {
+      const match = KEY.exec(key);
+      if (!match) {
+        this.hasNewerData ||= Number(KEY_OF_ANY_VERSION.exec(key)?.[1]) > FORMAT_VERSION;
+        continue;
+      }
+      const group = `${match[1]}/${match[2]}`;
+      const pages = this.listedPages.get(group) ?? [];
+      if (pages.push(Number(match[3])) === 1) this.listedPages.set(group, pages);
+      this.generation = Math.max(this.generation, Number(match[1]));
+    }
     this.isListed = true;
   }
 
-  /** The pages of a kind that were there at launch, in order. */
-  pagesOf(kind: Kind): StoredKey[] {
-    const generation = this.generationOf(kind);
-    return this.stored
-      .filter((key) => key.kind === kind && key.generation === generation)
-      .sort((a, b) => a.page - b.page);
+  /** The keys of a kind that were there at launch, in order, from after a page. */
+  keysOf(kind: Kind, afterPage = 0): string[] {
+    return this.listedPagesOf(kind)
+      .filter((page) => page > afterPage)
+      .sort((a, b) => a - b)
+      .map((page) => nameKey(this.generationOf(kind), kind, page));
   }
 
   lastPageOf(kind: Kind): number {
-    return Math.max(this.lastPages.get(kind) ?? 0, this.pagesOf(kind).at(-1)?.page ?? 0);
+    return Math.max(this.lastPages.get(kind) ?? 0, ...this.listedPagesOf(kind));
   }
 
   /** Keeps the numbers up to `page` from being handed out, even if those pages are gone. */
@@ -96,10 +91,14 @@ export class KeyDirectory {
 
   async removeLeftovers(): Promise<void> {
     if (this.generation === 0) return;
-    for (const { key, version, generation, kind } of (await this.store.keys()).flatMap(parseKey)) {
-      if (version === FORMAT_VERSION && kind !== 'settings' && generation < this.generation)
-        await this.store.remove(key);
+    for (const key of await this.store.keys()) {
+      const [, generation, kind] = KEY.exec(key) ?? [];
+      if (kind !== 'settings' && Number(generation) < this.generation) await this.store.remove(key);
     }
+  }
+
+  private listedPagesOf(kind: Kind): number[] {
+    return this.listedPages.get(`${this.generationOf(kind)}/${kind}`) ?? [];
   }
 
   private generationOf(kind: Kind): number {

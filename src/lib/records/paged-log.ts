@@ -25,8 +25,7 @@ export class PagedLog<Item> {
   /** Reads a page at a time, in order, leaving out the pages that do not read. */
   async readAfter(coveredPage: number, onPage: (items: Item[]) => void): Promise<void> {
     this.shelf.directory.skipPast(this.kind, coveredPage);
-    for (const { key, page } of this.shelf.directory.pagesOf(this.kind)) {
-      if (page <= coveredPage) continue;
+    for (const key of this.shelf.directory.keysOf(this.kind, coveredPage)) {
       const items = await this.shelf.read(key, this.format.schema);
       this.openPage = items ? { key: async () => key, items } : null;
       if (items) onPage(items);

@@ -16,9 +16,10 @@ export class Slot<Value> {
   }
 
   async read(): Promise<Value | undefined> {
-    const newest = this.shelf.directory.pagesOf(this.kind).at(-1);
-    const value = newest && (await this.shelf.read(newest.key, this.schema));
-    if (newest && value !== undefined) this.key = async () => newest.key;
+    const newest = this.shelf.directory.keysOf(this.kind).at(-1);
+    if (newest === undefined) return undefined;
+    const value = await this.shelf.read(newest, this.schema);
+    if (value !== undefined) this.key = async () => newest;
     return value;
   }
 

@@ -1,14 +1,13 @@
-import { getLocales } from 'expo-localization';
-
 import { percentOf } from '@/domain/figures';
 
 import { formatCount } from './count';
+import { deviceLanguage } from './device-language';
 import { type Strings, en } from './en';
 import { ja } from './ja';
 
 export { formatCount };
 
-export const strings: Strings = getLocales()[0]?.languageCode === 'ja' ? ja : en;
+export const strings: Strings = /^ja\b/.test(deviceLanguage()) ? ja : en;
 
 export function formatPercent(part: number, whole: number): string {
   const percent = percentOf(part, whole);
