@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView, initialWindowMetrics } from 'react-native-safe-area-context';
 
 import { Message } from '@/components/Message';
@@ -25,14 +25,16 @@ export function App({ launch }: { launch: Launch }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <SafeAreaView role="main" style={styles.app}>
-        {typeof outcome === 'string' && <Message text={strings.trouble[outcome]} />}
-        {typeof outcome === 'object' && (
-          <RecordsContext value={outcome}>
-            <Shell />
-          </RecordsContext>
-        )}
-      </SafeAreaView>
+      <KeyboardAvoidingView behavior="padding" style={styles.app}>
+        <SafeAreaView role="main" style={styles.app}>
+          {typeof outcome === 'string' && <Message text={strings.trouble[outcome]} />}
+          {typeof outcome === 'object' && (
+            <RecordsContext value={outcome}>
+              <Shell />
+            </RecordsContext>
+          )}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
     </SafeAreaProvider>
   );
 }

@@ -41,6 +41,40 @@ test('a unit is studied alone, with the remembered choice, and leads to its next
   await expect(learner.shown(`row-${played[0].id}`)).toBeVisible();
 });
 
+test('one era is reviewed alone, and the next set of a review is what is left', async ({ learner }) => {
+  const others = ['nara', 'edo'].map((id) => questions.find(({ eraId }) => eraId === id));
+  await learner.study([...others, choice]);
+  await learner.play(times(3, false));
+  await learner.press('Home');
+  await learner.tab('Review');
+  await expect(learner.shown(/^row-/)).toHaveCount(3);
+  await learner.press('Review this era: Kamakura');
+  await expect(learner.shown('position')).toHaveText('1/1');
+  expect(await learner.play([true])).toEqual([choice]);
+  await learner.press('Next set');
+  expect(await learner.play([true])).toEqual([choice]);
+  await expect(learner.button('Next set')).toHaveCount(0);
+  await learner.press('Home');
+  await expect(learner.shown('review-badge')).toHaveText('2');
+});
+
+test('the feedback is scrolled to without motion when motion is reduced', async ({ learner, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await learner.study([choice]);
+  await page.evaluate(() => {
+    const { scroll } = Element.prototype;
+    window.behaviors = new Set();
+    Element.prototype.scroll = function (options) {
+      window.behaviors.add(options.behavior);
+      scroll.call(this, options);
+    };
+  });
+  await learner.answer(false);
+  await expect(learner.shown('right-answer')).toBeInViewport({ ratio: 1 });
+  expect(await page.evaluate(() => [...window.behaviors])).toEqual(['auto']);
+});
+
 test('"All remaining" is disabled, with the reason, once an era is studied', async ({ learner, page }) => {
   await learner.launch();
   await learner.openEra('reiwa');

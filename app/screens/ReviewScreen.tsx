@@ -1,12 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Message } from '@/components/Message';
 import { Body, Footer, Header, Screen } from '@/components/Screen';
 import { useLauncher } from '@/components/use-launcher';
+import { figuresOf } from '@/domain/figures';
 import { WeakList, weakItemsOf } from '@/features/review/WeakList';
 import { ERAS, eraOf } from '@/lib/bank/catalog';
 import { useRecords } from '@/lib/records/use-records';
@@ -18,8 +19,10 @@ export function ReviewScreen({ route, navigation }: BottomTabScreenProps<TabRout
   const { start } = useLauncher();
   // A covered FlashList mounts every row.
   const isFocused = useIsFocused();
-  const era = eraOf(route.params?.eraId);
-  const items = useMemo(() => weakItemsOf(era ? [era] : ERAS, tally.stats), [era, tally]);
+  const chosen = eraOf(route.params?.eraId);
+  // Once the chosen era is clear, the empty state would hide the other eras' mistakes.
+  const era = chosen && figuresOf(chosen.questions, tally.stats).weak > 0 ? chosen : undefined;
+  const items = weakItemsOf(era ? [era] : ERAS, tally.stats);
   const review = (eraId: string | null): Promise<void> => start({ mode: 'review', eraId });
   return (
     <Screen>

@@ -2,7 +2,8 @@ import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Era, erasSchema } from '@/domain/era';
-import { type Question, questionSchema } from '@/domain/question';
+import type { Question } from '@/domain/question';
+import { questionSchema } from '@/domain/question-schema';
 
 export interface Failure {
   file: string;

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, createContext, useState } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { strings } from '@/lib/strings';
 import { TARGET_SIZE, type Tone, colors, column, row, space, tones } from '@/theme';
@@ -12,9 +12,9 @@ export const ScrollLockContext = createContext<(isLocked: boolean) => void>(() =
 
 export function Screen({ children, testID }: { children: ReactNode; testID?: string }): ReactElement {
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen} testID={testID}>
+    <View style={styles.screen} testID={testID}>
       {children}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

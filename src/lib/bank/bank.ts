@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 import * as z from 'zod/mini';
 
 import { erasSchema } from '@/domain/era';
-import { type Question, questionSchema } from '@/domain/question';
+import type { Question } from '@/domain/question';
+import { questionSchema } from '@/domain/question-schema';
 import { ERA_LIST } from '@/generated/bank-index';
 
 import { defer } from '../deferred';

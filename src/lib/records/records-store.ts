@@ -1,5 +1,6 @@
 import type { Attempt } from '@/domain/attempt';
 import { type DailySet, drawDailySet } from '@/domain/daily-set';
+import { idsOf } from '@/domain/draws';
 import { readEntry } from '@/domain/entry';
 import { isCorrect } from '@/domain/grading';
 import { localDateOf } from '@/domain/local-date';
@@ -78,7 +79,8 @@ export class RecordsStore {
   static async open(environment: RecordsEnvironment): Promise<RecordsStore> {
     const store = new RecordsStore(environment);
     const { session, answers, dailySets, ...stored } = await store.archive.load();
-    const bankIds = new Set(environment.questions.map(({ id }) => id));
+    const heldIds = new Set([session, ...dailySets].flatMap((holder) => holder?.questionIds ?? []));
+    const bankIds = new Set(idsOf(environment.questions.filter(({ id }) => heldIds.has(id))));
     const inBank = <Holder extends { questionIds: string[] }>(holder: Holder): Holder => ({
       ...holder,
       questionIds: holder.questionIds.filter((id) => bankIds.has(id)),
