@@ -61,7 +61,6 @@
       }
       ruby {
         ruby-align: center;
-        word-break: keep-all;
       }
       :focus-visible {
         outline: 3px solid #0b67a3;

@@ -6,6 +6,9 @@ import { Text } from './Text';
 import { type BankTextProps, READING_SCALE } from './bank-text-props';
 
 const READING: CSSProperties = { fontSize: `${READING_SCALE}em`, userSelect: 'none' };
+// A word split over two lines would split its reading at the wrong place. Longer words may not fit on one.
+const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
+const LONGEST_UNBROKEN = 7;
 
 /** Screen readers stop at each ruby element, so they get the sentence once more, whole, and skip the visible one. */
 export const BankText = memo(function BankText({ marked, size, color }: BankTextProps): ReactElement {
@@ -20,7 +23,7 @@ export const BankText = memo(function BankText({ marked, size, color }: BankText
           <span aria-hidden>
             {splitReadings(marked).map(({ text, reading }, index) =>
               reading ? (
-                <ruby key={index}>
+                <ruby key={index} style={text.length <= LONGEST_UNBROKEN ? UNBROKEN : undefined}>
                   {text}
                   <rt style={READING}>{reading}</rt>
                 </ruby>

@@ -20,7 +20,7 @@ export const en = {
   formats: { choice4: 'Four-choice', truefalse: 'True/false', typed: 'Typed answer', order: 'Ordering', year: 'Year' },
   topics: { person: 'People', event: 'Events', date: 'Dates', flow: 'Flow of history' },
   figures: {
-    total: 'Questions',
+    total: 'Total',
     answered: 'Answered',
     studied: 'Studied',
     accuracy: 'Accuracy',
