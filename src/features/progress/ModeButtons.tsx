@@ -45,7 +45,7 @@ export function ModeButtons({ isDailyDone, weak }: { isDailyDone: boolean; weak:
       <ModeButton mode="random" onPress={() => start({ mode: 'random' })} />
       <ModeButton mode="mock" onPress={() => navigation.navigate('MockIntro')} />
       <ModeButton mode="review" onPress={() => navigation.navigate('Tabs', { screen: 'Review', params: {} })}>
-        {weak > 0 && <Pill isSolid tone="red" label={formatCount(weak)} testID="review-badge" />}
+        {weak > 0 && <Pill isSolid tone="red" label={formatCount(weak)} testID="review-badge" style={styles.badge} />}
       </ModeButton>
       <ModeButton mode="era" onPress={() => navigation.navigate('Tabs', { screen: 'Eras' })} />
     </View>
@@ -54,7 +54,8 @@ export function ModeButtons({ isDailyDone, weak }: { isDailyDone: boolean; weak:
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  button: { ...row, flexGrow: 1, padding: space.sm },
+  button: { ...row, flexGrow: 1, gap: 6, padding: space.sm, paddingRight: space.xs },
   wide: { flexBasis: '100%' },
   label: { flex: 1 },
+  badge: { position: 'absolute', top: -space.sm, right: -space.xs },
 });

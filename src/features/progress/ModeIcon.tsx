@@ -18,11 +18,11 @@ export function ModeIcon({ mode }: { mode: Mode }): ReactElement {
   const { icon, tone } = LOOKS[mode];
   return (
     <View style={[styles.tile, { backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon} size={22} color={tones[tone].edge} />
+      <Icon name={icon} size={20} color={tones[tone].edge} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: space.xs + 2, borderRadius: radius.md },
+  tile: { padding: 5, borderRadius: radius.md },
 });
