@@ -60,7 +60,7 @@ test('a wrong choice is felt, announced, explained and sent to Review', async ()
   await expectText('verdict', '不正解');
   expect(notificationAsync).toHaveBeenLastCalledWith('error');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('不正解です。苦手リストに追加しました');
-  expect(screen.getByLabelText(withoutReadings(question.explanation))).toBeOnTheScreen();
+  expect(await screen.findByLabelText(withoutReadings(question.explanation))).toBeOnTheScreen();
   await press(ja.quiz.next);
   await expectText('score', '0/1');
   await press(ja.result.home);

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { DialogProvider } from '@/components/Dialog';
 import { Notice } from '@/components/Notice';
 import { TextScaleContext } from '@/components/Text';
+import { afterPaint } from '@/lib/after-paint';
 import { bank, useIsBankDamaged } from '@/lib/bank/bank';
 import { useRecordsValue } from '@/lib/records/use-records';
 import { strings } from '@/lib/strings';
@@ -27,11 +28,8 @@ function Notices(): ReactElement {
 /** The app, once its records are open. */
 export function Shell(): ReactElement {
   const textScale = useRecordsValue(({ settings }) => settings.textScale);
-  useEffect(() => {
-    // After Home's first frame. Whatever fails to load here is tried again by the screen that needs it.
-    const frame = requestAnimationFrame(() => setTimeout(() => Promise.allSettled([bank.load(), laterScreens.load()])));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  // Whatever fails to load here is tried again by the screen that needs it.
+  useEffect(() => afterPaint(() => void Promise.allSettled([bank.load(), laterScreens.load()])), []);
   return (
     <TextScaleContext value={textScale}>
       <Notices />

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import { Body, Header, Screen } from '@/components/Screen';
 import { activityOf, hasFutureDates } from '@/domain/streak';
@@ -11,12 +11,13 @@ import { ModeButtons } from '@/features/progress/ModeButtons';
 import { NextStepCard, ResumeCard, TimeUpCard } from '@/features/progress/NextStepCard';
 import { StreakPill } from '@/features/progress/StreakPill';
 import { useHome } from '@/features/progress/use-home';
+import { useAfterPaint } from '@/lib/after-paint';
 import { strings } from '@/lib/strings';
 
 export function HomeScreen(): ReactElement {
   const { today, tally, run, figures, streak, answersToday, isDailyDone, step } = useHome();
   // What starts below the fold is drawn after what the learner sees first.
-  const isSettled = useDeferredValue(true, false);
+  const isSettled = useAfterPaint(true, false);
   const isOpen = run?.session.state === 'inProgress';
   const isTimeUp = run?.session.state === 'completed' && run.session.mode === 'mock';
   return (

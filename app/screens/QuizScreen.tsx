@@ -7,14 +7,16 @@ import { usePreloadedDrag } from '@/components/answers/OrderInput';
 import { useQuitGuard } from '@/components/use-quit-guard';
 import { nextQuestionIdOf } from '@/domain/session';
 import { PracticeQuestion } from '@/features/quiz/PracticeQuestion';
+import { useAfterPaint } from '@/lib/after-paint';
 import { questionOf } from '@/lib/bank/bank';
-import { useRecords, useRecordsStore } from '@/lib/records/use-records';
+import { useRecords } from '@/lib/records/use-records';
 import type { StackRoutes } from '@/lib/routes';
 
 export function QuizScreen({ navigation }: NativeStackScreenProps<StackRoutes, 'Quiz'>): ReactElement | null {
-  const store = useRecordsStore();
   const { run } = useRecords();
   const [questionId, setQuestionId] = useState(() => run && nextQuestionIdOf(run));
+  // The progress bar moves in the frame after the verdict.
+  const paintedRun = useAfterPaint(run);
   useQuitGuard();
   usePreloadedDrag();
   if (!run || !questionId) return null;
@@ -26,13 +28,16 @@ export function QuizScreen({ navigation }: NativeStackScreenProps<StackRoutes, '
   };
   return (
     <Screen>
-      <SessionHeader run={run} position={run.session.questionIds.indexOf(questionId) + 1} format={question.format} />
+      <SessionHeader
+        run={paintedRun ?? run}
+        position={run.session.questionIds.indexOf(questionId) + 1}
+        format={question.format}
+      />
       <PracticeQuestion
         key={questionId}
         question={question}
         sessionId={run.session.id}
         answer={run.answers[questionId]}
-        onAnswer={(given) => store.answer(question, given)}
         onNext={next}
       />
     </Screen>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Format } from '@/domain/question';
@@ -19,7 +19,12 @@ interface SessionHeaderProps {
   children?: ReactNode;
 }
 
-export function SessionHeader({ run, position, format, children }: SessionHeaderProps): ReactElement {
+export const SessionHeader = memo(function SessionHeader({
+  run,
+  position,
+  format,
+  children,
+}: SessionHeaderProps): ReactElement {
   const navigation = useNavigation();
   const total = run.session.questionIds.length;
   return (
@@ -37,7 +42,7 @@ export function SessionHeader({ run, position, format, children }: SessionHeader
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { ...column, ...row, gap: space.xs, paddingLeft: space.xs, paddingVertical: space.sm },

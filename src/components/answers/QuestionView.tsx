@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Format } from '@/domain/question';
@@ -36,7 +36,7 @@ function Prompt({ question }: Pick<InputProps, 'question'>): ReactElement {
 }
 
 /** A question with its input, for practice and the mock test alike. Key it by the question. */
-export function QuestionView(input: InputProps): ReactElement {
+export const QuestionView = memo(function QuestionView(input: InputProps): ReactElement {
   const { question, isGraded } = input;
   const Input = INPUTS[question.format];
   return (
@@ -45,7 +45,7 @@ export function QuestionView(input: InputProps): ReactElement {
       {(!isGraded || isOnePress(question.format)) && <Input {...input} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   prompt: { padding: space.xs, outlineWidth: 0, outlineStyle: 'solid' },

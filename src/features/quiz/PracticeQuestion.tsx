@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { AccessibilityInfo, type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,6 +10,8 @@ import { type EntryProblem, readEntry } from '@/domain/entry';
 import { DONT_KNOW } from '@/domain/grading';
 import type { Question } from '@/domain/question';
 import type { SessionAnswer } from '@/domain/session';
+import { afterPaint, useAfterPaint } from '@/lib/after-paint';
+import { useRecordsStore } from '@/lib/records/use-records';
 import { strings } from '@/lib/strings';
 import { space, wrappingRow } from '@/theme';
 
@@ -20,37 +22,35 @@ interface PracticeQuestionProps {
   question: Question;
   sessionId: string;
   answer?: SessionAnswer;
-  onAnswer: (given: string) => void;
   onNext: () => void;
 }
 
 /** One question, from its prompt to its feedback. Key it by the question. */
-export function PracticeQuestion({
-  question,
-  sessionId,
-  answer,
-  onAnswer,
-  onNext,
-}: PracticeQuestionProps): ReactElement {
+export function PracticeQuestion({ question, sessionId, answer, onNext }: PracticeQuestionProps): ReactElement {
+  const store = useRecordsStore();
   const isOrder = question.format === 'order';
   const [entry, setEntry] = useState(() => (isOrder ? displayOrderOf(question, sessionId).join(',') : ''));
   const [problem, setProblem] = useState<EntryProblem>();
   // The verdict is painted first, and the longer feedback in the frame after it.
-  const explained = useDeferredValue(answer);
+  const explained = useAfterPaint(answer);
   const body = useRef<ScrollView>(null);
 
-  const change = (next: string): void => {
-    if (isOnePress(question.format)) return onAnswer(next);
-    setEntry(next);
-    setProblem(undefined);
-  };
-  const submit = (): void => {
+  // Stable, so that the verdict's frame does not render the question again.
+  const change = useCallback(
+    (next: string): void => {
+      if (isOnePress(question.format)) return store.answer(question, next);
+      setEntry(next);
+      setProblem(undefined);
+    },
+    [question, store],
+  );
+  const submit = useCallback((): void => {
     const reading = readEntry(question, entry);
     setProblem(reading.problem);
-    if (reading.given !== undefined) onAnswer(reading.given);
+    if (reading.given !== undefined) store.answer(question, reading.given);
     // The message stands under the field, which a long prompt may have pushed out of sight.
-    else requestAnimationFrame(() => body.current?.scrollToEnd({ animated: false }));
-  };
+    else afterPaint(() => body.current?.scrollToEnd({ animated: false }));
+  }, [question, entry, store]);
   const reveal = async (top: number): Promise<void> => {
     const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
     body.current?.scrollTo({ y: top - space.sm, animated: !isMotionReduced });
@@ -75,7 +75,12 @@ export function PracticeQuestion({
         <Footer>
           <View style={wrappingRow}>
             {!isOrder && (
-              <Button grows tone="neutral" label={strings.quiz.dontKnow} onPress={() => onAnswer(DONT_KNOW)} />
+              <Button
+                grows
+                tone="neutral"
+                label={strings.quiz.dontKnow}
+                onPress={() => store.answer(question, DONT_KNOW)}
+              />
             )}
             <Button grows label={isOrder ? strings.quiz.confirmOrder : strings.quiz.submit} onPress={submit} />
           </View>

@@ -12,7 +12,7 @@ export const checkpointSchema = z.object({
   lastPage: count,
   /** questionId, attempts, correct, lastCorrect, reviewStreak, isWeak, lastAnsweredAt */
   stats: z.array(z.tuple([z.string(), count, count, storedFlag, count, storedFlag, z.number()])),
-  studyDays: z.array(z.tuple([storedDate, count])),
+  studyDays: z.record(storedDate, count),
   dailyAnswers: z.array(z.tuple([storedDate, z.array(z.string())])),
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
@@ -28,7 +28,7 @@ export function snapshotOf({ stats, studyDays, dailyAnswers }: Tally): Omit<Chec
       stat.isWeak ? 1 : 0,
       stat.lastAnsweredAt,
     ]),
-    studyDays: [...studyDays],
+    studyDays: Object.fromEntries(studyDays),
     dailyAnswers: [...dailyAnswers],
   };
 }
@@ -49,8 +49,8 @@ export function tallyOf({ stats, studyDays, dailyAnswers }: Checkpoint): Tally {
         },
       ]),
     ),
-    studyDays: new Map(studyDays),
+    studyDays: new Map(Object.entries(studyDays)),
     dailyAnswers: new Map(dailyAnswers),
-    latestDate: studyDays.reduce((latest, [date]) => laterDate(latest, date), ''),
+    latestDate: Object.keys(studyDays).reduce(laterDate, ''),
   };
 }
