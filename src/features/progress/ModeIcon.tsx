@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import type { IconName } from '@/components/icon-names';
 import type { Mode } from '@/domain/attempt';
-import { type Tone, radius, space, tones } from '@/theme';
+import { type Tone, radius, tones } from '@/theme';
 
 const LOOKS: Record<Mode, { icon: IconName; tone: Tone }> = {
   today: { icon: 'sunny', tone: 'amber' },

@@ -15,7 +15,8 @@ export const ja: Strings = {
   ok: 'OK',
   loading: '読みこみ中',
   tabs: { Home: 'ホーム', Eras: '時代別', Review: '復習', Settings: '設定' },
-  modes: { era: '時代別', today: '今日の10問', random: 'ランダム10問', mock: '模擬テスト', review: '苦手の復習' },
+  // The word joiner keeps 問 from wrapping alone on a narrow phone.
+  modes: { era: '時代別', today: '今日の10問', random: 'ランダム10\u2060問', mock: '模擬テスト', review: '苦手の復習' },
   formats: { choice4: '4択', truefalse: '○×', typed: '記述', order: '並べかえ', year: '年号' },
   topics: { person: '人物', event: 'できごと', date: '年代', flow: '歴史の流れ' },
   figures: {
