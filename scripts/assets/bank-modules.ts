@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { unitIdOf } from '@/domain/question';
 import { encodeSummaries } from '@/lib/bank/summary-code';
 
 import type { BankOnDisk } from '../bank/read-bank';
@@ -8,7 +9,7 @@ import type { BankOnDisk } from '../bank/read-bank';
 export function bankModules({ eras, questions, files }: BankOnDisk): Record<string, string> {
   const codes = eras
     .flatMap(({ units }) => units)
-    .map((unit) => [unit.id, encodeSummaries(questions.filter(({ id }) => id.startsWith(`${unit.id}-`)))]);
+    .map((unit) => [unit.id, encodeSummaries(questions.filter(({ id }) => unitIdOf(id) === unit.id))]);
   // The files go in as they are, so the check at launch judges what was written.
   const entries = files.flatMap((file): unknown => JSON.parse(readFileSync(file, 'utf8')));
   const literal = JSON.stringify(entries).replace(/[\\']/g, '\\$&');

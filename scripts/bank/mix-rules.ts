@@ -1,5 +1,5 @@
 import type { Era } from '@/domain/era';
-import type { Format, Question } from '@/domain/question';
+import { type Format, type Question, unitIdOf } from '@/domain/question';
 import { withoutReadings } from '@/domain/readings';
 
 export const BANK_SIZE = 4597;
@@ -46,7 +46,7 @@ function eraFaults(era: Era, questions: Question[]): string[] {
       (format) => `${era.id} has no ${format} question`,
     ),
     ...era.units
-      .filter((unit) => !own.some(({ id }) => id.startsWith(unit.id)))
+      .filter((unit) => !own.some(({ id }) => unitIdOf(id) === unit.id))
       .map((unit) => `${unit.id} has no questions`),
   ];
 }

@@ -2,7 +2,7 @@ import { existsSync, readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Era, erasSchema } from '@/domain/era';
-import type { Question } from '@/domain/question';
+import { type Question, unitIdOf } from '@/domain/question';
 import { questionSchema } from '@/domain/question-schema';
 
 export interface Failure {
@@ -39,7 +39,7 @@ function readUnit(bank: BankOnDisk, file: string, eraId: string, unitId: string)
     if (error) {
       const faults = error.issues.map((issue) => `${issue.path.join('.')} (${issue.code})`);
       fail(String(entry?.id ?? unitId), `breaks the schema at ${faults.join(', ')}`);
-    } else if (question.eraId !== eraId || !question.id.startsWith(`${unitId}-`)) {
+    } else if (question.eraId !== eraId || unitIdOf(question.id) !== unitId) {
       fail(question.id, `its id or eraId does not belong to unit ${unitId}`);
     } else {
       bank.questions.push(question);
