@@ -17,8 +17,9 @@ import { strings } from '@/lib/strings';
 import { wrappingRow } from '@/theme';
 
 function nextSetOf({ mode, eraId, unitId }: Session, { tally, settings }: RecordsState): SetPlan | null {
+  if (mode !== 'era' && mode !== 'review') return null;
   const figures = figuresOf(questionsIn(eraId, unitId), tally.stats);
-  const hasMore = (mode === 'era' && eraSetSizeOf(figures, settings) > 0) || (mode === 'review' && figures.weak > 0);
+  const hasMore = mode === 'era' ? eraSetSizeOf(figures, settings) > 0 : figures.weak > 0;
   return hasMore ? { mode, eraId, unitId } : null;
 }
 

@@ -20,9 +20,9 @@ export function SetOutcome({
   stats: Stats;
 }): ReactElement | null {
   const era = eraOf(session.eraId);
-  const after = figuresOf(questionsIn(session.eraId), stats);
   const given = session.questionIds.flatMap((id) => answers[id] ?? []);
   if (session.mode === 'review') {
+    const { weak } = figuresOf(questionsIn(session.eraId), stats);
     const countOf = (effect: string): string =>
       formatCount(given.filter(({ weakEffect }) => weakEffect === effect).length);
     return (
@@ -31,12 +31,13 @@ export function SetOutcome({
         <View style={figureLine}>
           <Figure label={strings.result.cleared} value={countOf('cleared')} testID="cleared" />
           <Figure label={strings.result.halfway} value={countOf('oneOfTwo')} />
-          <Figure label={strings.result.left} value={formatCount(after.weak)} testID="left" />
+          <Figure label={strings.result.left} value={formatCount(weak)} testID="left" />
         </View>
       </Card>
     );
   }
   if (!era) return null;
+  const after = figuresOf(era.questions, stats);
   const before = figuresBefore(after, given);
   return (
     <Card>
