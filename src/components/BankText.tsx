@@ -9,12 +9,12 @@ import { Text, TextScaleContext } from './Text';
 import { type BankTextProps, READING_SCALE } from './bank-text-props';
 
 /** A phone has no ruby text, so a line is a wrapping row of unbreakable units, read out as one sentence. */
-export const BankText = memo(function BankText({ marked, size = 'body', color }: BankTextProps): ReactElement {
+export const BankText = memo(function BankText({ marked, size = 'body' }: BankTextProps): ReactElement {
   const readingSize = typeSizes[size] * use(TextScaleContext) * READING_SCALE;
   const plain = withoutReadings(marked);
   if (plain === marked) {
     return (
-      <Text isJapanese size={size} color={color} lineSpacing={1.6}>
+      <Text isJapanese size={size} lineSpacing={1.6}>
         {plain}
       </Text>
     );
@@ -27,10 +27,8 @@ export const BankText = memo(function BankText({ marked, size = 'body', color }:
             <View key={unit} style={styles.unit}>
               {runs.map(({ text, reading }, run) => (
                 <View key={run} style={styles.run}>
-                  <Text color={color} style={{ fontSize: readingSize, lineHeight: readingSize * 1.2 }}>
-                    {reading ?? ' '}
-                  </Text>
-                  <Text size={size} color={color} lineSpacing={1.3}>
+                  <Text style={{ fontSize: readingSize, lineHeight: readingSize * 1.2 }}>{reading ?? ' '}</Text>
+                  <Text size={size} lineSpacing={1.3}>
                     {text}
                   </Text>
                 </View>

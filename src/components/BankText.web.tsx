@@ -11,10 +11,10 @@ const UNBROKEN: CSSProperties = { whiteSpace: 'nowrap' };
 const LONGEST_UNBROKEN = 7;
 
 /** Screen readers stop at each ruby element, so they get the sentence once more, whole, and skip the visible one. */
-export const BankText = memo(function BankText({ marked, size, color }: BankTextProps): ReactElement {
+export const BankText = memo(function BankText({ marked, size }: BankTextProps): ReactElement {
   const plain = withoutReadings(marked);
   return (
-    <Text size={size} color={color} lineSpacing={plain === marked ? 1.6 : 1.95}>
+    <Text size={size} lineSpacing={plain === marked ? 1.6 : 1.95}>
       {plain === marked ? (
         <span lang="ja">{plain}</span>
       ) : (

@@ -4,7 +4,6 @@ export interface BankTextProps {
   /** Japanese text, with reading marks such as ｜執権《しっけん》. */
   marked: string;
   size?: TypeSize;
-  color?: string;
 }
 
 export const READING_SCALE = 0.55;

@@ -26,7 +26,7 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 } as const;
 
 export const FONT_NAMES = { regular: 'Rounded-Medium', bold: 'Rounded-ExtraBold', icons: 'Icons' } as const;

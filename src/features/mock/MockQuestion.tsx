@@ -15,17 +15,18 @@ interface MockQuestionProps {
 
 /** One question of the paper, with no feedback. Key it by the question. */
 export function MockQuestion({ question, sessionId, entry, onChange, onNext }: MockQuestionProps): ReactElement {
-  const { problem } = readEntry(question, entry);
+  const reading = readEntry(question, entry);
+  // A blank is allowed here. Anything else that would count as one is pointed out.
+  const problem = reading.problem === 'empty' ? undefined : reading.problem;
   return (
     <Body>
       <QuestionView
         question={question}
         sessionId={sessionId}
         entry={entry}
-        // A blank is allowed here. Anything else that would count as one is pointed out.
-        problem={problem === 'empty' ? undefined : problem}
+        problem={problem}
         onChange={onChange}
-        onSubmit={problem && problem !== 'empty' ? undefined : onNext}
+        onSubmit={problem ? undefined : onNext}
       />
     </Body>
   );
